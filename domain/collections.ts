@@ -1,0 +1,13 @@
+/** Like `Map.groupBy`, which Hermes and Node 20 lack. */
+export const groupBy = <T, K>(items: Iterable<T>, keyOf: (item: T) => K) => {
+  const groups = new Map<K, T[]>()
+  for (const item of items) {
+    const key = keyOf(item)
+    const group = groups.get(key)
+    if (group) group.push(item)
+    else groups.set(key, [item])
+  }
+  return groups
+}
+
+export const idsOf = (records: readonly { id: string }[]) => records.map(record => record.id)
