@@ -1,0 +1,96 @@
+import { and, count, eq, inArray, isNull, notInArray, or, sql } from 'drizzle-orm'
+
+import { idsOf } from '@/domain/collections'
+import { childrenOf, pathTo, type FolderNode } from '@/domain/folder-tree'
+import { Refusal } from '@/domain/refusal'
+
+import { isAmong } from './bulk'
+import { readFolderTree } from './folders'
+import type { Db } from './store'
+import { folders, tasks } from './tables/library'
+
+export const taskSummaryColumns = {
+  id: tasks.id,
+  sortIndex: tasks.sortIndex,
+  title: tasks.title,
+  kind: tasks.kind,
+  stepCount: tasks.stepCount,
+  repeats: tasks.repeats,
+  loopMode: tasks.loopMode,
+  loopCount: tasks.loopCount,
+  totalSec: sql`coalesce(${tasks.totalSec}, -1)`.mapWith((total: number) => (total < 0 ? Infinity : total)),
+}
+
+export const isLiveTask = isNull(tasks.deletedAt)
+
+/** A task whose folder is gone shows at the root. */
+const showsIn = (db: Db, folderId: string | null) => {
+  if (folderId !== null) return and(isLiveTask, eq(tasks.folderId, folderId))
+  const liveFolders = db.sql.select({ id: folders.id }).from(folders).where(isNull(folders.deletedAt))
+  const goneFolders = db.sql
+    .selectDistinct({ id: tasks.folderId })
+    .from(tasks)
+    .where(and(isLiveTask, notInArray(tasks.folderId, liveFolders)))
+  return or(and(isLiveTask, isNull(tasks.folderId)), and(isLiveTask, inArray(tasks.folderId, goneFolders)))
+}
+
+/** The tasks that show in a folder, in order. */
+export const listTasks = (db: Db, folderId: string | null) =>
+  db.sql.select(taskSummaryColumns).from(tasks).where(showsIn(db, folderId)).orderBy(tasks.sortIndex, tasks.id)
+
+export type TaskSummary = Awaited<ReturnType<typeof listTasks>>[number]
+
+export const lastTaskIndex = async (db: Db, folderId: string | null) => {
+  const [last] = await db.sql
+    .select({ sortIndex: sql<number>`coalesce(max(${tasks.sortIndex}), 0)` })
+    .from(tasks)
+    .where(showsIn(db, folderId))
+  return last?.sortIndex ?? 0
+}
+
+/** Each folder's row sums its own tasks, not its subfolders'. */
+export const summariseFolders = async (db: Db, nodes: FolderNode[]) => {
+  const sums =
+    nodes.length === 0
+      ? []
+      : await db.sql
+          .select({
+            id: tasks.folderId,
+            taskCount: count(),
+            finiteCount: count(tasks.totalSec),
+            finiteSec: sql<number>`total(${tasks.totalSec})`,
+          })
+          .from(tasks)
+          .where(and(isLiveTask, isAmong(tasks.folderId, idsOf(nodes))))
+          .groupBy(tasks.folderId)
+  const sumsById = new Map(sums.map(sum => [sum.id, sum]))
+  return nodes.map(({ id, name, children }) => {
+    const { taskCount, finiteCount, finiteSec } = sumsById.get(id) ?? { taskCount: 0, finiteCount: 0, finiteSec: 0 }
+    return {
+      id,
+      name,
+      folderCount: children.length,
+      taskCount,
+      totalSec: finiteCount < taskCount ? Infinity : finiteSec,
+    }
+  })
+}
+
+export type FolderSummary = Awaited<ReturnType<typeof summariseFolders>>[number]
+
+/** Null where the folder is gone. */
+export const listFolder = async (db: Db, folderId: string | null) => {
+  const tree = await readFolderTree(db)
+  if (folderId !== null && !tree.byId.has(folderId)) return null
+  return {
+    path: pathTo(tree, folderId),
+    folders: await summariseFolders(db, childrenOf(tree, folderId)),
+    tasks: await listTasks(db, folderId),
+  }
+}
+
+export const requireFolder = async (db: Db, folderId: string) => {
+  const node = (await readFolderTree(db)).byId.get(folderId)
+  if (!node) throw new Refusal('That folder has been deleted.')
+  return node
+}

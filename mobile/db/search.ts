@@ -1,0 +1,38 @@
+import { and, desc, sql, type SQL } from 'drizzle-orm'
+
+import { pathTo } from '@/domain/folder-tree'
+import { foldForSearch, holdsAll, searchTerms } from '@/domain/search'
+
+import { readFolderTree } from './folders'
+import { isLiveTask, summariseFolders, taskSummaryColumns } from './listing'
+import type { Db } from './store'
+import { tasks } from './tables/library'
+
+const MAX_HITS = 200
+
+const foldedTitle = sql`substr(${tasks.searchText}, 1, instr(${tasks.searchText}, char(10)))`
+
+/** Folders by name, then tasks by title, then tasks by their step words. */
+export const searchLibrary = async (db: Db, query: string) => {
+  const terms = searchTerms(query)
+  if (terms.length === 0) return { folders: [], tasks: [], hasMore: false }
+
+  const tree = await readFolderTree(db)
+  const nodes = [...tree.byId.values()].filter(node => holdsAll(foldForSearch(node.name), terms))
+  const folders = await summariseFolders(db, nodes.slice(0, MAX_HITS))
+
+  const holdsTerms = (text: SQL) => sql`(${and(...terms.map(term => sql`instr(${text}, ${term}) > 0`))})`
+  const hits = await db.sql
+    .select({ ...taskSummaryColumns, folderId: tasks.folderId, inTitle: holdsTerms(foldedTitle).mapWith(Boolean) })
+    .from(tasks)
+    // The plus keeps SQLite off the folder index, through which it would visit every row at random.
+    .where(and(sql`+${isLiveTask}`, holdsTerms(sql`${tasks.searchText}`)))
+    .orderBy(desc(holdsTerms(foldedTitle)), foldedTitle, tasks.id)
+    .limit(MAX_HITS + 1)
+
+  return {
+    folders: folders.map(folder => ({ ...folder, path: pathTo(tree, folder.id).slice(0, -1) })),
+    tasks: hits.slice(0, MAX_HITS).map(({ folderId, ...task }) => ({ ...task, path: pathTo(tree, folderId) })),
+    hasMore: nodes.length > MAX_HITS || hits.length > MAX_HITS,
+  }
+}

@@ -1,0 +1,60 @@
+import { Mutex } from 'async-mutex'
+import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite'
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator'
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
+
+import type { FolderTree } from '@/domain/folder-tree'
+import type { SqlConnection, SqlValue } from '@/domain/sql-connection'
+import migrations from '@/drizzle/migrations'
+
+/** The database, held exclusively for the length of one `read` or `write`. */
+export type Db = {
+  sql: SqliteRemoteDatabase
+  /** The wall clock, in milliseconds. */
+  now: () => number
+  /** Kept between calls, and dropped when a folder is written or a transaction fails. */
+  folderTree: FolderTree | null
+}
+
+export type Store = {
+  read: <T>(work: (db: Db) => Promise<T>) => Promise<T>
+  /** One transaction: all of `work` is stored, or none of it. */
+  write: <T>(work: (db: Db) => Promise<T>) => Promise<T>
+  close: () => Promise<void>
+}
+
+/** Brings the file up to the current format. Where that fails, the file is closed as it was found. */
+export const openStore = async (connection: SqlConnection, now: () => number): Promise<Store> => {
+  const sql = drizzle(
+    async (text, params: SqlValue[], method) => {
+      const rows = await connection.execute(text, params)
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows }
+    },
+    undefined,
+    { casing: 'snake_case' }
+  )
+  try {
+    // Drizzle's Expo migrator is the one that reads bundled files, and it works through any driver.
+    await migrate(sql as unknown as ExpoSQLiteDatabase, migrations)
+  } catch (error) {
+    await connection.close()
+    throw error
+  }
+
+  const db: Db = { sql, now, folderTree: null }
+  // There is one connection, so overlapping calls would share each other's transactions.
+  const mutex = new Mutex()
+  return {
+    read: work => mutex.runExclusive(() => work(db)),
+    write: work =>
+      mutex.runExclusive(() =>
+        sql
+          .transaction(() => work(db))
+          .catch((error: unknown) => {
+            db.folderTree = null
+            throw error
+          })
+      ),
+    close: () => mutex.runExclusive(connection.close),
+  }
+}
