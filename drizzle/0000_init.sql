@@ -73,7 +73,9 @@ CREATE TABLE `outbox` (
 	`kind` text NOT NULL,
 	`record_id` text NOT NULL,
 	`base_rev` text,
-	`sent` text
+	`sent` text,
+	`rejection` text
 );
 --> statement-breakpoint
-CREATE INDEX `outbox_record` ON `outbox` (`record_id`);
+CREATE INDEX `outbox_record` ON `outbox` (`record_id`);--> statement-breakpoint
+CREATE INDEX `outbox_rejected` ON `outbox` (`seq`) WHERE "outbox"."rejection" is not null;

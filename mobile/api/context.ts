@@ -1,23 +1,31 @@
 import type { SqlConnection } from '@/domain/sql-connection'
-import { eraseExpired } from '@/mobile/db/deletions'
 import { openStore, type Store } from '@/mobile/db/store'
+import { openAccount, type Account } from '@/mobile/sync/account'
+import { openLibraries } from '@/mobile/sync/libraries'
+import { UNLINKED, type Link } from '@/mobile/sync/link'
 
 /** What the API needs from the device that it runs on. */
 export type Host = {
   openSqlFile: (name: string) => Promise<SqlConnection>
   now: () => number
+  /** Without it the app has no backend. */
+  link?: Link
 }
 
 export type ApiContext = {
   /** Holds what belongs to the device, and the first library. */
   home: Store
-  /** The library on show. */
+  /** The library on show. Writing to it starts a sync. */
   library: () => Store
+  account: Account
 }
 
-export const openContext = async (host: Host): Promise<ApiContext> => {
-  const home = await openStore(await host.openSqlFile('library.db'), host.now)
-  // Housekeeping must not keep a readable library from opening, on a full disk for one.
-  await home.write(eraseExpired).catch(console.error)
-  return { home, library: () => home }
+export const openContext = async ({ openSqlFile, now, link = UNLINKED }: Host): Promise<ApiContext> => {
+  const libraries = await openLibraries(async name => openStore(await openSqlFile(name), now))
+  const account = await openAccount(link, libraries)
+  const library = (): Store => {
+    const store = libraries.shown()
+    return { ...store, write: work => store.write(work).finally(account.afterChange) }
+  }
+  return { home: libraries.home, library, account }
 }

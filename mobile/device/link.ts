@@ -1,0 +1,23 @@
+import { AppState } from 'react-native'
+
+import { localBilling } from './billing'
+import { watchNetwork } from './network'
+import { tokenStore } from './token-store'
+
+/** What accounts and sync use of this device. */
+export const deviceLink = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL || null,
+  fetch: (url: string, init: RequestInit) => fetch(url, init),
+  tokenStore,
+  billing: localBilling,
+  schedule: (run: () => void, delayMs: number) => {
+    const timer = setTimeout(run, delayMs)
+    return () => clearTimeout(timer)
+  },
+  watchNetwork,
+  watchReturns: (onReturn: () => void) => {
+    AppState.addEventListener('change', state => {
+      if (state === 'active') onReturn()
+    })
+  },
+}
