@@ -13,7 +13,7 @@ const LAYERS = {
   server: ['domain'],
   'mobile/db': ['domain', 'drizzle'],
   'mobile/device': ['domain', 'assets'],
-  'mobile/theme': ['domain'],
+  'mobile/theme': ['domain', 'mobile/device'],
   'mobile/player': ['domain', 'mobile/device'],
   'mobile/sync': ['domain', 'mobile/db'],
   'mobile/api': ['domain', 'assets', 'mobile/db', 'mobile/sync'],

@@ -69,10 +69,13 @@ const heightOf = (node: FolderNode): number => 1 + Math.max(0, ...node.children.
 
 export const TOO_DEEP = `Folders nest at most ${MAX_FOLDER_LEVELS} levels deep`
 
-/** Why `moving` cannot go into `target` (null for the root), or null where it can. */
-export const moveObstacle = (tree: FolderTree, moving: FolderNode[], target: FolderNode | null) => {
-  if (target === null) return null
-  const path = pathTo(tree, target.id)
-  if (moving.some(node => path.some(({ id }) => id === node.id))) return 'A folder cannot go inside itself'
-  return moving.some(node => target.level + heightOf(node) > MAX_FOLDER_LEVELS) ? TOO_DEEP : null
+/** Returns the function that says why `moving` cannot go into a folder (null for the root), or null where it can. */
+export const moveObstacles = (tree: FolderTree, moving: FolderNode[]) => {
+  const movingIds = new Set(moving.map(node => node.id))
+  const height = Math.max(0, ...moving.map(heightOf))
+  return (targetId: string | null) => {
+    const path = pathTo(tree, targetId)
+    if (path.some(({ id }) => movingIds.has(id))) return 'A folder cannot go inside itself'
+    return path.length + height > MAX_FOLDER_LEVELS ? TOO_DEEP : null
+  }
 }

@@ -1,8 +1,10 @@
+import { differenceInDays } from 'date-fns/differenceInDays'
 import { z } from 'zod'
 
 import { groupBy, idsOf } from '@/domain/collections'
 import { idField, instantField } from '@/domain/fields'
-import { buildFolderTree, moveObstacle, subtreeOf } from '@/domain/folder-tree'
+import { buildFolderTree, moveObstacles, subtreeOf } from '@/domain/folder-tree'
+import { DELETED_KEPT_DAYS } from '@/domain/limits'
 import { idsOfKind } from '@/domain/selection'
 import {
   idsDeletedAt,
@@ -62,8 +64,7 @@ export const deletionsRouter = router({
     const keepsParent = ({ id, parentId }: (typeof returning)[number]) => {
       const node = returningTree.byId.get(id)
       if (!node || parentId === null || node.parentId !== null) return true
-      const parent = live.byId.get(parentId)
-      return parent !== undefined && moveObstacle(live, [node], parent) === null
+      return live.byId.has(parentId) && moveObstacles(live, [node])(parentId) === null
     }
     await saveFolders(
       db,
@@ -94,11 +95,13 @@ export const deletionsRouter = router({
         return {
           deletedAt,
           names: (tops.length > 0 ? tops : taken).map(record => record.name),
-          folderCount: folderIds.size,
-          taskCount: taken.filter(record => record.kind === 'task').length,
-          sessionCount: taken.filter(record => record.kind === 'session').length,
+          counts: Object.fromEntries(
+            [...groupBy(taken, record => record.kind)].map(([kind, all]) => [kind, all.length])
+          ),
+          daysLeft: Math.min(DELETED_KEPT_DAYS, DELETED_KEPT_DAYS - differenceInDays(db.now(), deletedAt)),
         }
       })
+      .filter(deletion => deletion.daysLeft > 0)
       .sort((a, b) => (a.deletedAt < b.deletedAt ? 1 : -1))
   }),
 })

@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { idField } from '@/domain/fields'
 import { folderSchema } from '@/domain/folder'
-import { childrenOf, moveObstacle } from '@/domain/folder-tree'
+import { childrenOf, moveObstacles } from '@/domain/folder-tree'
 import { MAX_LENGTH } from '@/domain/limits'
 import { appended, byOrder, lastIndexIn, placedAt, type Ordered } from '@/domain/order'
 import { Refusal } from '@/domain/refusal'
@@ -23,9 +23,7 @@ const COPY_NUMBER = / \(\d{1,3}\)$/
 
 /** What can be done to folders and tasks alike. */
 export const itemsRouter = router({
-  search: libraryProcedure
-    .input(z.string().max(MAX_LENGTH.word))
-    .query(({ ctx: { db }, input }) => searchLibrary(db, input)),
+  search: libraryProcedure.input(z.string()).query(({ ctx: { db }, input }) => searchLibrary(db, input)),
 
   rename: libraryProcedure
     .input(
@@ -50,7 +48,8 @@ export const itemsRouter = router({
     .mutation(async ({ ctx: { db }, input: { items, folderId } }) => {
       const tree = await readFolderTree(db)
       const folders = idsOfKind(items, 'folder').flatMap(id => tree.byId.get(id) ?? [])
-      const obstacle = moveObstacle(tree, folders, folderId === null ? null : await requireFolder(db, folderId))
+      if (folderId !== null) await requireFolder(db, folderId)
+      const obstacle = moveObstacles(tree, folders)(folderId)
       if (obstacle) throw new Refusal(obstacle)
 
       const tasks = await readTaskRows(db, idsOfKind(items, 'task'))

@@ -9,13 +9,15 @@ import type { Db } from './store'
 import { tasks } from './tables/library'
 
 const MAX_HITS = 200
+// As many words as the longest phrase can hold. SQLite refuses an expression with 1,000.
+const MAX_TERMS = 100
 
 const foldedTitle = sql`substr(${tasks.searchText}, 1, instr(${tasks.searchText}, char(10)))`
 
 /** Folders by name, then tasks by title, then tasks by their step words. */
 export const searchLibrary = async (db: Db, query: string) => {
   const terms = searchTerms(query)
-  if (terms.length === 0) return { folders: [], tasks: [], hasMore: false }
+  if (terms.length === 0 || terms.length > MAX_TERMS) return { folders: [], tasks: [], hasMore: false }
 
   const tree = await readFolderTree(db)
   const nodes = [...tree.byId.values()].filter(node => holdsAll(foldForSearch(node.name), terms))

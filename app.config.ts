@@ -1,0 +1,39 @@
+import type { ExpoConfig } from 'expo/config'
+
+// The development variant installs beside the real app, with a library of its own.
+const isDevelopment = process.env.APP_VARIANT === 'development'
+const appId = isDevelopment ? 'app.guidedroutines.dev' : 'app.guidedroutines'
+
+const CHARCOAL = '#121212'
+
+const config: ExpoConfig = {
+  name: isDevelopment ? 'Routines Dev' : 'Routines',
+  slug: 'guided-routine-builder',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: appId,
+    adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: CHARCOAL },
+    // Expo's template and libraries ask for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  web: { name: 'Guided Routine Builder', output: 'single', favicon: './assets/images/icon.png' },
+  plugins: [
+    ['expo-audio', { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/images/mark.png', imageWidth: 200, backgroundColor: CHARCOAL }],
+  ],
+}
+
+export default config

@@ -1,0 +1,61 @@
+import AxeBuilder from '@axe-core/playwright'
+import { test as base, expect, type Locator, type Page } from '@playwright/test'
+
+export { expect }
+
+type Scope = Page | Locator
+
+export const button = (scope: Scope, name: string) => scope.getByRole('button', { name, exact: true })
+export const field = (scope: Scope, name: string) => scope.getByRole('textbox', { name, exact: true })
+export const radio = (scope: Scope, name: string) => scope.getByRole('radio', { name, exact: true })
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name })
+export const dialog = (page: Page) => page.getByRole('dialog')
+
+/** Text on the screen in view. The screens beneath it stay in the document. */
+export const shown = (scope: Scope, text: string | RegExp) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true })
+
+/** A list row, whose name is its title and then its details. */
+export const row = (scope: Scope, title: string, role: 'button' | 'checkbox' = 'button') =>
+  scope.getByRole(role, { name: new RegExp(`^${title.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}(,|$)`) })
+
+export const openApp = async (page: Page) => {
+  await page.goto('/')
+  await expect(tab(page, 'Library')).toBeVisible()
+}
+
+export const expectAccessible = async (page: Page) => {
+  const { violations } = await new AxeBuilder({ page }).analyze()
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html.slice(0, 200)).join('\n')}`)).toEqual([])
+}
+
+/** Drags with a finger from the middle of one element to the height of another. */
+export const dragByTouch = async (page: Page, from: Locator, to: Locator) => {
+  await from.scrollIntoViewIfNeeded()
+  const [start, end] = [await from.boundingBox(), await to.boundingBox()]
+  if (!start || !end) throw new Error('Both ends of a drag must be in view')
+  const [x, startY, endY] = [start.x + start.width / 2, start.y + start.height / 2, end.y + end.height / 2]
+  const devTools = await page.context().newCDPSession(page)
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y: startY }] })
+  await page.waitForTimeout(400)
+  for (let move = 1; move <= 20; move++) {
+    const y = startY + ((endY - startY) * move) / 20
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] })
+    await page.waitForTimeout(30)
+  }
+  await page.waitForTimeout(300)
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+}
+
+/** Every test also fails on a console error or warning, unless `expectedConsole` matches it. */
+export const test = base.extend<{ expectedConsole: RegExp | null }>({
+  expectedConsole: [null, { option: true }],
+  page: async ({ page, expectedConsole }, run) => {
+    const complaints: string[] = []
+    page.on('pageerror', error => complaints.push(error.message))
+    page.on('console', message => ['error', 'warning'].includes(message.type()) && complaints.push(message.text()))
+    await run(page)
+    expect(complaints.filter(text => !expectedConsole?.test(text))).toEqual([])
+  },
+})

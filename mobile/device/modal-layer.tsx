@@ -1,0 +1,16 @@
+import { type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useBackButton } from './back-button'
+
+export type ModalLayerProps = { title: string; onDismiss: () => void; children: ReactNode }
+
+/** A view over the app rather than a native modal, which iOS refuses to present while another is closing. */
+export const ModalLayer = ({ onDismiss, children }: ModalLayerProps) => {
+  useBackButton(onDismiss)
+  return (
+    <View style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onDismiss}>
+      {children}
+    </View>
+  )
+}

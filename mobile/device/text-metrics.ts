@@ -1,0 +1,11 @@
+import { useWindowDimensions, type TextStyle } from 'react-native'
+
+/** A font that follows the user's text size. */
+export const scalableFont = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+})
+
+/** The user's text size: 1 by default, 2 at 200%. */
+export const useFontScale = () => useWindowDimensions().fontScale

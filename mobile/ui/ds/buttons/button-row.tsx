@@ -1,0 +1,22 @@
+import { Children, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useFontScale } from '@/mobile/device/text-metrics'
+import { space } from '@/mobile/theme/tokens'
+
+const NARROWEST_BUTTON = 110
+
+/** Equal buttons side by side, which stack when large text needs the room. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => {
+  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_BUTTON * useFontScale() }
+  return (
+    <View style={styles.row}>
+      {Children.map(children, button => button && <View style={[cell, styles.cell]}>{button}</View>)}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space[12] },
+  cell: { justifyContent: 'center' },
+})

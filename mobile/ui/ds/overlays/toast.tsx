@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native'
+import X from 'lucide-react-native/icons/x'
+import { AccessibilityInfo, View } from 'react-native'
+
+import { themedStyles } from '@/mobile/theme/scheme'
+import { GUTTER, radius, space } from '@/mobile/theme/tokens'
+
+import { BareButton, IconButton } from '../buttons/buttons'
+import { Body } from '../typography/text'
+import { createSlot } from './slot'
+
+type Toast = { message: string; action?: { label: string; onPress: () => void }; failure?: boolean }
+
+const slot = createSlot<Toast>()
+const hide = () => slot.set(null)
+
+const SHOWN_MS = 4000
+const SHOWN_TO_ACT_MS = 10_000
+
+/** A short message at the foot of the screen in view, in place of any other. */
+export const showToast = (toast: Toast) => {
+  slot.set(toast)
+  AccessibilityInfo.announceForAccessibility(toast.message)
+  setTimeout(() => slot.get() === toast && hide(), toast.action || toast.failure ? SHOWN_TO_ACT_MS : SHOWN_MS)
+}
+
+/** Sits between a screen's body and its footer, so that a toast covers neither. */
+export const ToastSpot = () => {
+  const styles = useStyles()
+  const toast = slot.useContent()
+  const focused = useIsFocused()
+  if (!toast || !focused) return null
+  const { message, action, failure } = toast
+  return (
+    <View role={failure ? 'alert' : 'status'} style={[styles.toast, failure && styles.failure]}>
+      <Body tone="text" numberOfLines={failure ? undefined : 2} style={styles.message}>
+        {message}
+      </Body>
+      {action && (
+        <BareButton
+          label={action.label}
+          onPress={() => {
+            hide()
+            action.onPress()
+          }}
+        />
+      )}
+      <IconButton label="Dismiss" icon={X} onPress={hide} />
+    </View>
+  )
+}
+
+const useStyles = themedStyles(colors => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[4],
+    marginHorizontal: GUTTER,
+    marginVertical: space[4],
+    paddingLeft: space[16],
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.card,
+  },
+  failure: { borderColor: colors.error },
+  message: { flex: 1, paddingVertical: space[8] },
+}))

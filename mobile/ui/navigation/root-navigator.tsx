@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { useColors, useScheme } from '@/mobile/theme/scheme'
+
+import { AccountScreen } from '../account/account-screen'
+import { PaywallScreen } from '../account/paywall-screen'
+import { OverlayHost } from '../ds/overlays/overlay-host'
+import { TaskEditorScreen } from '../editor/task-editor-screen'
+import { MoveScreen } from '../library/move-screen'
+import { RecentlyDeletedScreen } from '../library/recently-deleted-screen'
+import { ReorderScreen } from '../library/reorder-screen'
+import { SearchScreen } from '../library/search-screen'
+import { ImportModulesScreen } from '../modules/import-modules-screen'
+import { PlayerScreen } from '../player/player-screen'
+import { ResumeOffer } from '../player/resume-offer'
+import { SessionEditorScreen } from '../sessions/session-editor-screen'
+import { VoicesScreen } from '../settings/voices-screen'
+import { TaskDetailScreen } from '../task/task-detail-screen'
+import type { Routes } from './routes'
+import { Tabs } from './tabs'
+
+const Stack = createNativeStackNavigator<Routes>()
+
+const DOCUMENT_TITLE = { formatter: () => 'Guided Routine Builder' }
+
+export const RootNavigator = () => {
+  const { page } = useColors()
+  const theme = { ...DefaultTheme, dark: useScheme() === 'dark', colors: { ...DefaultTheme.colors, background: page } }
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <OverlayHost>
+        {/* No native modals: iOS would draw them over the app's dialogs and sheets. */}
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Move" component={MoveScreen} />
+          <Stack.Screen name="Reorder" component={ReorderScreen} />
+          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+          <Stack.Screen name="ImportModules" component={ImportModulesScreen} />
+          <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+          <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} />
+          <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+          <Stack.Screen name="Voices" component={VoicesScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Navigator>
+        <ResumeOffer />
+      </OverlayHost>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,44 @@
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+import type { ChainSource } from '@/domain/playback/chain'
+import type { LibraryItem } from '@/domain/selection'
+
+export type NamedItem = LibraryItem & { name: string }
+
+export type LibraryRoutes = { Folder: { id: string | null } }
+
+export type TabRoutes = {
+  Library: NavigatorScreenParams<LibraryRoutes> | undefined
+  Sessions: undefined
+  Settings: undefined
+}
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  Search: undefined
+  Move: { items: NamedItem[]; from: string | null }
+  Reorder: { folderId: string | null }
+  RecentlyDeleted: undefined
+  ImportModules: undefined
+  TaskDetail: { id: string }
+  /** Edits the task `id`, or makes a new one in `folderId`. */
+  TaskEditor: { id: string } | { folderId: string | null }
+  Player: { source: ChainSource }
+  SessionEditor: { id: string }
+  Voices: undefined
+  Account: undefined
+  Paywall: undefined
+}
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+export type FolderRouteProps = CompositeScreenProps<NativeStackScreenProps<LibraryRoutes, 'Folder'>, RouteProps<'Tabs'>>
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
