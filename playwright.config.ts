@@ -18,5 +18,21 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  webServer: [{ command: `sirv dist --host 127.0.0.1 --port ${port} --quiet`, url: `http://127.0.0.1:${port}` }],
+  webServer: [
+    { command: `sirv dist --host 127.0.0.1 --port ${port} --quiet`, url: `http://127.0.0.1:${port}` },
+    {
+      command: 'node --import tsx server/main.ts',
+      env: {
+        HOST: '127.0.0.1',
+        PORT: '0',
+        DATABASE_URL: '',
+        DATA_DIR: 'test-results/backend',
+        SANDBOX_BILLING: '1',
+        REGISTRATIONS_PER_HOUR: '1000',
+      },
+      // Playwright hands the address to the tests as E2E_API_URL.
+      wait: { stdout: /listening on (?<e2e_api_url>\S+)/ },
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+    },
+  ],
 })

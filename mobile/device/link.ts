@@ -1,12 +1,13 @@
 import { AppState } from 'react-native'
 
+import { apiUrl } from './api-url'
 import { localBilling } from './billing'
 import { watchNetwork } from './network'
 import { tokenStore } from './token-store'
 
 /** What accounts and sync use of this device. */
 export const deviceLink = {
-  apiUrl: process.env.EXPO_PUBLIC_API_URL || null,
+  apiUrl,
   fetch: (url: string, init: RequestInit) => fetch(url, init),
   tokenStore,
   billing: localBilling,

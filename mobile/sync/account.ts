@@ -62,11 +62,10 @@ export const openAccount = async (link: Link, libraries: Libraries) => {
       if (target) throw new Refusal(`You are already signed in as ${target.signIn.email}.`)
       const fresh = savedFrom(credentials.email, await request(link, { path, body: credentials, reply: grantSchema }))
       await link.tokenStore.write(JSON.stringify(fresh))
-      const previousOwner = libraries.owner()
       const hasSwitchedLibrary = await libraries.showFor(fresh.email)
       enter(fresh)
       if (hasSwitchedLibrary) notify('library')
-      return { hasSwitchedLibrary, previousOwner }
+      return { hasSwitchedLibrary }
     })
 
   return {

@@ -32,8 +32,10 @@ export const createPremium = (billing: Billing) => {
       await (receipt ? redeem(signIn, receipt) : signIn.renew())
     },
 
-    /** A purchase that the server has yet to hear of is not made twice. A cancelled one changes nothing. */
+    /** Nobody pays twice, whether they bought elsewhere or the server has yet to hear. Cancelling changes nothing. */
     purchase: async (signIn: SignIn) => {
+      await signIn.renew()
+      if (signIn.isPremium()) return
       const receipt = (await unanswered()) ?? (await billing.purchase())
       if (!receipt) return
       await redeem(signIn, receipt)

@@ -3,7 +3,7 @@ import { MutationCache, QueryClient } from '@tanstack/react-query'
 import { showToast } from '../ds/overlays/toast'
 
 /** The one place where screens learn of a change. Resolves once those on show have the new data. */
-const refreshScreens = (client: QueryClient) => {
+export const refreshScreens = (client: QueryClient) => {
   // A screen that opens later must not start from what was true before.
   client.removeQueries({ type: 'inactive' })
   return client.invalidateQueries()

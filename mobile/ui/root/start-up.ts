@@ -3,18 +3,25 @@ import { createTRPCOptionsProxy } from '@trpc/tanstack-react-query'
 import { createApiClient } from '@/mobile/api/client'
 import { openContext } from '@/mobile/api/context'
 import type { ApiRouter } from '@/mobile/api/router'
+import { deviceLink } from '@/mobile/device/link'
 import { becomeSoleInstance } from '@/mobile/device/sole-instance'
 import { openSqlFile } from '@/mobile/device/sql-file'
 
-import { createQueryClient } from './query-client'
+import { createQueryClient, refreshScreens } from './query-client'
 
 /** Opens the database and reads what the first screen needs. */
 export const startUp = async (onWaitingForOtherTab: () => void) => {
   await becomeSoleInstance(onWaitingForOtherTab)
-  const context = await openContext({ openSqlFile, now: Date.now })
+  const context = await openContext({ openSqlFile, now: Date.now, link: deviceLink })
   const client = createApiClient(context)
   const queryClient = createQueryClient()
   const api = createTRPCOptionsProxy<ApiRouter>({ client, queryClient })
+  context.account.subscribe(
+    what =>
+      void (what === 'library'
+        ? refreshScreens(queryClient)
+        : queryClient.invalidateQueries(api.account.state.queryFilter()))
+  )
   await queryClient.fetchQuery(api.settings.get.queryOptions())
   await queryClient.prefetchQuery(api.folders.list.queryOptions(null))
   return { client, queryClient }
