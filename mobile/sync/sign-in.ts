@@ -7,7 +7,7 @@ import { grantSchema, type Grant } from '@/domain/wire-account'
 import { isRefusedAs, request, type Call } from './http'
 import type { Link } from './link'
 
-// Under 500 bytes with the longest address, where secure storage may refuse more than 2,048.
+// About 1,000 bytes with the longest address, where secure storage may refuse more than 2,048.
 const savedSchema = z.object({
   email: z.string(),
   accessToken: z.string(),

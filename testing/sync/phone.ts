@@ -1,4 +1,5 @@
 import type { SqlConnection } from '@/domain/sql-connection'
+import { nameOf } from '@/domain/wire'
 import { readWholeRecords, RECORD_TABLES } from '@/mobile/db/whole-records'
 import { createLocalBilling } from '@/mobile/device/billing'
 import type { Link } from '@/mobile/sync/link'
@@ -6,6 +7,8 @@ import type { Link } from '@/mobile/sync/link'
 import { openApi } from '../open-api'
 import { openNodeSqlFile } from '../sql-file'
 import { openLine } from './line'
+import type { StandIn } from './stand-in'
+import { premiumUser } from './wire-client'
 
 type Server = { url?: string; fetch: Link['fetch']; now: () => number }
 
@@ -92,3 +95,18 @@ export const openPhone = async (server: Server, openFile: () => SqlConnection = 
 }
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>
+
+export const namesOn = async (phone: Phone) => (await phone.records()).map(nameOf).sort()
+
+/** Phones signed in to one new premium account, each synced once. */
+export const phonesOfOneUser = async (server: StandIn) => {
+  const { credentials } = await premiumUser(server)
+  const signedIn = async () => {
+    const phone = await openPhone(server)
+    await phone.api.account.logIn.mutate(credentials)
+    await phone.sync()
+    phone.line.requests.length = 0
+    return phone
+  }
+  return { credentials, one: await signedIn(), two: await signedIn() }
+}
