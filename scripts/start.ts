@@ -57,7 +57,11 @@ const app = fork(createRequire(import.meta.url).resolve('expo/bin/cli'), ['start
 })
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => app.kill())
+// The shell that pnpm runs scripts in passes no signal on: it only dies.
+const parent = process.ppid
+const watch = setInterval(() => process.ppid !== parent && app.kill(), 500)
 app.on('exit', code => {
+  clearInterval(watch)
   process.exitCode = code ?? 0
   backend?.kill()
 })

@@ -17,7 +17,7 @@ afterAll(() => rm(copy, { recursive: true }))
 
 const run = (settings: Record<string, string>, ...args: string[]) => {
   const backend = runBackend(['backend.mjs', ...args], settings, copy)
-  onTestFinished(async () => void (await backend.stop()))
+  onTestFinished(() => backend.stop().then(() => undefined))
   return backend
 }
 
