@@ -1,0 +1,16 @@
+import { z } from 'zod'
+
+import { requiredTextField } from './fields'
+import { MAX_LENGTH } from './limits'
+import { routineSchema } from './task'
+
+/** A bundled, read-only set of tasks. Importing copies it into a folder of the same name. */
+export const moduleSchema = z.object({
+  key: z.string().regex(/^[a-z-]+$/),
+  name: requiredTextField(MAX_LENGTH.name, 'Give the module a name'),
+  category: z.enum(['Calm', 'Move', 'Practise']),
+  description: z.string().min(1),
+  tasks: z.array(routineSchema).min(1),
+})
+
+export type Module = z.infer<typeof moduleSchema>
