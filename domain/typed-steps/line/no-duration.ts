@@ -1,0 +1,43 @@
+import { fix, insert, quoted, replace, spanOf, unreadable } from '../problem'
+import { textOf } from '../text/lexemes'
+import { mentions, phrases } from '../text/phrases'
+import { isWord, lexemesOf, type Token } from '../tokens/token'
+
+const BREATHING = phrases('breath|breaths|breathe|breathing|pranayama|box|pomodoro|tabata|seconds|sec|s')
+const PHASES = [[], [], ['In', 'Out'], ['In', 'Hold', 'Out'], ['In', 'Hold', 'Out', 'Hold']]
+const LONGEST_BREATH_SEC = 15
+
+const isFigure = (token: Token) => token.type === 'number' || (token.type === 'words' && token.numeric === true)
+
+/** Numbers that name a known rhythm, such as `4-7-8` or `25/5`. */
+export const rhythmOffer = (tokens: Token[]) => {
+  const figures = tokens.filter(isFigure)
+  const words = tokens.filter(token => isWord(token) && !isFigure(token))
+  const values = lexemesOf(figures).flatMap(({ kind, key }) => (kind === 'digits' ? Number(key) : []))
+  const phases = PHASES[values.length] ?? []
+  const decimal = figures.some(token => token.type === 'number' && token.lexemes.length > 1)
+  if (
+    phases.length === 0 ||
+    decimal ||
+    (words.length > 0 && !(figures.length === 1 && mentions(BREATHING, lexemesOf(words))))
+  )
+    return
+
+  const write = (names: string[], unit: string) =>
+    names.flatMap((name, at) => (values[at] ? `${name} ${values[at]}${unit}` : [])).join(' / ')
+  const isInterval = values.length === 2 && values.some(value => value > LONGEST_BREATH_SEC)
+  const offers = isInterval ? [write(['Work', 'Rest'], 's'), write(['Work', 'Rest'], ' min')] : [write(phases, 's')]
+  const end = spanOf(tokens.filter(isWord)).end
+  return unreadable(
+    'no-duration',
+    `${quoted(textOf(lexemesOf(figures)))} does not say what to do or for how long.`,
+    ...offers.map(offer => fix(offer, words.length > 0 ? insert(end, `: ${offer}`) : replace(spanOf(figures), offer)))
+  )
+}
+
+export const noDuration = (tokens: Token[]) => {
+  const said = tokens.slice(Math.max(0, tokens.findIndex(isWord)))
+  const end = spanOf(said.filter(({ type }) => type !== 'separator')).end
+  const message = `${quoted(textOf(lexemesOf(said)))} has no duration. Add one, such as 30s or 2 min.`
+  return unreadable('no-duration', message, fix('Add 30s', insert(end, ' 30s')))
+}

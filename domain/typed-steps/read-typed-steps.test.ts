@@ -1,0 +1,45 @@
+import { describe, expect, it } from 'vitest'
+
+import { DOCUMENTS } from './cases/documents'
+import { LINES } from './cases/lines'
+import { REFUSALS } from './cases/refusals'
+import { summary } from './cases/summary'
+import { readTypedSteps } from './read-typed-steps'
+import { applyEdits } from './text/lines'
+
+describe.each(Object.entries({ ...LINES, ...DOCUMENTS, ...REFUSALS }))('%s', (_, cases) => {
+  it.each(cases)('%j', (text, reading) => expect(summary(text)).toBe(reading))
+})
+
+describe('one-tap rewrites', () => {
+  it.each([
+    ['Inhale 5.5s / Exhale 5.5s', '5s / 6s', 'Inhale=5 | Exhale=6'],
+    ['4-7-8 x4', 'In 4s / Hold 7s / Out 8s', 'In=4 | Hold=7 | Out=8 ×4'],
+    ['Om 3s x1008', '504 × 2', 'Om=3*504 ×2'],
+    ['Gong 5s\r\nPlank 30-60 sec', '60 sec', 'Gong=5 | Plank=60'],
+    ['Step,Seconds\nPlank,30-60', '30 s', 'Plank=30'],
+    ['Inhale 4, hold 7s', '4s', 'Inhale=4 | hold=7'],
+    ['A 1s, B 2s, C 3s x2, D 4s', 'The 2 steps before', 'A=1 | B=2 | C=3 | B=2 | C=3 | D=4'],
+    ['Warm up 5s\nB 2s\nC 3s\nRepeat 2 times', 'The 2 lines before', 'Warm up=5 | B=2 | C=3 | B=2 | C=3'],
+    ['Abs\nPlank 30s', 'Use as title', '[Abs] Plank=30'],
+    ['Plank 30s\nHave fun!', 'Remove line', 'Plank=30'],
+  ])('%j with %s', (text, label, reading) => {
+    const offer = readTypedSteps(text).problems[0]?.fixes.find(fix => fix.label === label)
+    expect(summary(applyEdits(text, offer?.edits ?? []))).toBe(reading)
+  })
+})
+
+it('says what it assumed or left out', () => {
+  expect(readTypedSteps('in 4, out 4').notes).toEqual([expect.stringContaining('read as seconds')])
+  expect(readTypedSteps('# A\n## Legs\nSquat 5s').notes).toEqual([expect.stringContaining('“Legs”')])
+  expect(readTypedSteps('Step,Seconds,Notes\nOm,4,Softly').notes).toEqual([expect.stringContaining('“Notes”')])
+})
+
+it('reads up to each limit and refuses one more', () => {
+  expect(readTypedSteps('Om 4s\n'.repeat(100)).steps).toHaveLength(100)
+  expect(summary('Om 4s\n'.repeat(101))).toBe('101:limit')
+  expect(summary(`${'a'.repeat(200)} 4s`)).toBe(`${'a'.repeat(200)}=4`)
+  expect(summary(`${'a'.repeat(201)} 4s`)).toBe('1:limit')
+  expect(summary(`# ${'a'.repeat(81)}\nOm 4s`)).toBe('1:limit')
+  expect(summary(`Om 4s${'\n'.repeat(100_000)}`)).toBe('1:limit')
+})
