@@ -17,7 +17,9 @@ export type Reading = TypedSteps & { notes: string[]; problems: Problem[] }
 export const MAX_TEXT_BYTES = 100_000
 // Bounds the work on text that could never be one task.
 const MAX_LINES = 5 * MAX_STEPS
-const MAX_LINE_LENGTH = 25_000
+const MAX_PIECES = 10_000
+// A word, a number or a mark.
+const PIECE = /[^\s!-@[-`{-~]{1,16}|\d{1,16}|\S/g
 
 const refused = (line: Line, message: string): Reading => {
   const problem = { ...doubt('limit', message), line: line.number, text: line.text }
@@ -31,8 +33,9 @@ const refuseOversize = (text: string, lines: Line[]) => {
   const surplus = lines.filter(line => /[^\s,;|]/.test(line.text))[MAX_LINES]
   if (surplus)
     return refused(surplus, `A task holds at most ${MAX_STEPS} steps, and this text has over ${MAX_LINES} lines.`)
-  const long = lines.find(line => line.text.length > MAX_LINE_LENGTH)
-  return long && refused(long, `This line is too long for a task of ${MAX_STEPS} steps.`)
+  let pieces = 0
+  const long = lines.find(line => (pieces += line.text.match(PIECE)?.length ?? 0) > MAX_PIECES)
+  return long && refused(long, `By this line the text is too long for a task of ${MAX_STEPS} steps.`)
 }
 
 /** Reads a typed or pasted routine. Nothing is guessed: what is in doubt comes back as a problem on its line. */

@@ -1,5 +1,5 @@
 import type { Plan } from '../plan'
-import { spanOf, type Doubt, type Span } from '../problem'
+import type { Doubt, Span } from '../problem'
 import type { Lexeme } from '../text/lexemes'
 
 export type Meaning =
@@ -21,7 +21,12 @@ export type Token = Meaning & Span & { lexemes: Lexeme[] }
 
 export type TokenOf<T extends Token['type']> = Extract<Token, { type: T }>
 
-export const token = <T extends Meaning>(meaning: T, lexemes: Lexeme[]) => ({ ...meaning, ...spanOf(lexemes), lexemes })
+export const token = <T extends Meaning>(meaning: T, lexemes: Lexeme[]) => ({
+  start: lexemes[0]?.start ?? 0,
+  end: lexemes.at(-1)?.end ?? 0,
+  lexemes,
+  ...meaning,
+})
 
 export const ofType = <T extends Token['type']>(tokens: Token[], type: T) =>
   tokens.filter((candidate): candidate is TokenOf<T> => candidate.type === type)
