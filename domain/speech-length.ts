@@ -1,12 +1,14 @@
 const LATIN_WORDS = /[a-z\u00c0-\u024f']+/g
 const VOWEL_GROUPS = /[aeiouy\u00e0-\u00e6\u00e8-\u00ef\u00f2-\u00f6\u00f8-\u00fd]+/g
-const SILENT_E = /[aeiouy][^aeiouy]*[^aeiouyl]e$/
+// "Close" and "inhale", but not "gentle".
+const SILENT_E = /[aeiouy](?:l|[^aeiouy]*[^aeiouyl])e$/
 const SYLLABIC_LETTERS = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g
 const OTHER_LETTERS = /[\u0370-\u1fff]/g
 const DIGITS = /\d/g
 const PAUSES = /[,.;:!?\u0964\u3001\u3002]\s*(?=\S)/g
 
-const SYLLABLES_PER_SEC = 4
+// About 165 words a minute in plain English, the middle of what phone voices do.
+const SYLLABLES_PER_SEC = 3.7
 const PAUSE_SEC = 0.25
 const START_SEC = 0.2
 
