@@ -9,7 +9,7 @@ import { BareButton, IconButton } from '../buttons/buttons'
 import { Body } from '../typography/text'
 import { createSlot } from './slot'
 
-type Toast = { message: string; action?: { label: string; onPress: () => void }; failure?: boolean }
+export type Toast = { message: string; action?: { label: string; onPress: () => void }; failure?: boolean }
 
 const slot = createSlot<Toast>()
 const hide = () => slot.set(null)
@@ -17,11 +17,16 @@ const hide = () => slot.set(null)
 const SHOWN_MS = 4000
 const SHOWN_TO_ACT_MS = 10_000
 
+/** Takes `toast` away if it still shows. */
+export const hideToast = (toast: Toast | null) => {
+  if (slot.get() === toast) hide()
+}
+
 /** A short message at the foot of the screen in view, in place of any other. */
 export const showToast = (toast: Toast) => {
   slot.set(toast)
   AccessibilityInfo.announceForAccessibility(toast.message)
-  setTimeout(() => slot.get() === toast && hide(), toast.action || toast.failure ? SHOWN_TO_ACT_MS : SHOWN_MS)
+  setTimeout(() => hideToast(toast), toast.action || toast.failure ? SHOWN_TO_ACT_MS : SHOWN_MS)
 }
 
 /** Sits between a screen's body and its footer, so that a toast covers neither. */

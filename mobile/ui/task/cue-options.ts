@@ -1,0 +1,17 @@
+import type { CueOptions } from '@/domain/task'
+
+type Wording = { label: string; hint: string }
+
+const WORDING: Record<keyof CueOptions, Wording> = {
+  countRepeats: { label: 'Count repeats aloud', hint: 'Says the number after the word' },
+  announceLastRound: { label: 'Announce the last round', hint: 'Says “Last round” as it starts' },
+  markHalfway: { label: 'Mark halfway', hint: 'In the middle of long steps' },
+  tickLastSeconds: { label: 'Tick the last three seconds', hint: 'So that a change is no surprise' },
+  sayNext: { label: 'Say what comes next', hint: 'Just before a step ends' },
+  quietEnding: { label: 'Quiet ending', hint: 'For sleep: no end sound, and the screen may turn off' },
+}
+
+export const CUE_OPTIONS = Object.entries(WORDING).map(([key, wording]) => ({
+  key: key as keyof CueOptions,
+  ...wording,
+}))

@@ -1,0 +1,62 @@
+import { View } from 'react-native'
+
+import { formatDuration } from '@/domain/duration'
+import type { Routine } from '@/domain/task'
+import { useFontScale } from '@/mobile/device/text-metrics'
+import { themedStyles } from '@/mobile/theme/scheme'
+import { space } from '@/mobile/theme/tokens'
+
+import { Card } from '../ds/surfaces/card'
+import { Caption, Numeral, Strong } from '../ds/typography/text'
+
+const DOT = 12
+const LINE_HEIGHT = 30
+
+/** A routine's steps, hung on a timeline. */
+export const StepRail = ({ steps }: Pick<Routine, 'steps'>) => {
+  const styles = useStyles()
+  const scale = Math.min(2, useFontScale())
+  const aboveDot = { height: space[8] + (LINE_HEIGHT * scale - DOT) / 2 }
+  return (
+    <Card role="list" aria-label="Steps" style={styles.card}>
+      {steps.map(({ word, durationSec, repeats, waitForTap }, index) => (
+        <View key={index} role="listitem" accessible style={styles.row}>
+          <View style={styles.rail}>
+            <View style={[aboveDot, index > 0 && styles.line]} />
+            <View style={[styles.dot, word === '' && styles.silentDot]} />
+            {index < steps.length - 1 && <View style={[styles.line, styles.fill]} />}
+          </View>
+          <View style={[styles.words, { paddingTop: space[8] + 3 * scale }]}>
+            <Strong tone={word === '' ? 'quiet' : 'text'}>{word || 'Silence'}</Strong>
+            {waitForTap && <Caption>Then waits for a tap</Caption>}
+          </View>
+          <View style={styles.figures}>
+            {repeats > 1 && <Strong tone="accentText">×{repeats}</Strong>}
+            <Numeral tone="secondary">{formatDuration(durationSec)}</Numeral>
+          </View>
+        </View>
+      ))}
+    </Card>
+  )
+}
+
+const useStyles = themedStyles(colors => ({
+  card: { gap: 0, paddingVertical: space[8] },
+  row: { flexDirection: 'row', gap: space[12] },
+  rail: { width: DOT, alignItems: 'center' },
+  line: { width: 1, backgroundColor: colors.controlBorder },
+  fill: { flex: 1 },
+  dot: { width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 2, borderColor: colors.accentLine },
+  silentDot: { borderColor: colors.controlBorder },
+  words: { flex: 1, paddingBottom: space[8] },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-end',
+    maxWidth: '50%',
+    columnGap: space[8],
+    paddingVertical: space[8],
+  },
+}))
