@@ -27,3 +27,23 @@ jest.mock('@/mobile/device/sql-file', () => ({ openSqlFile: jest.fn() }))
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js')
 )
+// Audio and speech only take calls here. The simulated phones beside this file test what they do.
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: () => Promise.resolve(),
+  setIsAudioActiveAsync: () => Promise.resolve(),
+  createAudioPlayer: () => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    release: jest.fn(),
+    seekTo: () => Promise.resolve(),
+    addListener: () => ({ remove: jest.fn() }),
+    setActiveForLockScreen: jest.fn(),
+    updateLockScreenMetadata: jest.fn(),
+    clearLockScreenControls: jest.fn(),
+  }),
+}))
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: () => Promise.resolve(),
+  getAvailableVoicesAsync: () => Promise.resolve([{ identifier: 'ava', name: 'Ava', language: 'en-US' }]),
+}))

@@ -1,7 +1,8 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
-import type { ChainSource } from '@/domain/playback/chain'
+import type { Chain, ChainSource } from '@/domain/playback/chain'
+import type { Progress } from '@/domain/playback/run'
 import type { LibraryItem } from '@/domain/selection'
 
 export type NamedItem = LibraryItem & { name: string }
@@ -24,7 +25,8 @@ export type Routes = {
   TaskDetail: { id: string }
   /** Edits the task `id`, or makes a new one in `folderId`. */
   TaskEditor: { id: string } | { folderId: string | null }
-  Player: { source: ChainSource }
+  /** Plays `source` from its start, or opens a saved run, paused. */
+  Player: { source: ChainSource } | { saved: { chain: Chain; progress: Progress } }
   SessionEditor: { id: string }
   Voices: undefined
   Account: undefined

@@ -1,0 +1,42 @@
+import { expect, jest, test } from '@jest/globals'
+import { screen, waitFor } from '@testing-library/react-native'
+import { speak } from 'expo-speech'
+
+import { advance, startRun } from '@/domain/playback/run'
+import { chainOf } from '@/testing/chains'
+import { addTask } from '@/testing/open-api'
+import { launchApp, press } from '@/testing/phone/launch'
+import { routine, step } from '@/testing/routines'
+
+// A clock that stands still, so that only the presses move the run.
+jest.mock('@/mobile/device/clock', () => ({ monotonicMs: () => 0 }))
+
+const FOCUS = routine('Focus', { steps: [step('Work', 1200), step('Break', 300)] })
+
+test('the Player speaks a step, pauses, stops at a summary, continues and finishes', async () => {
+  await launchApp(api => addTask(api, FOCUS))
+  await press('Play folder')
+  await screen.findByText('Get ready')
+  await press('Skip step')
+  await screen.findByText('step 1 of 2')
+  await waitFor(() => expect(speak).toHaveBeenCalledWith('Work', expect.objectContaining({ rate: 1, pitch: 1 })))
+  await press('Pause')
+  await screen.findByText('Paused')
+  await press('Skip step')
+  await press('Stop')
+  await screen.findByText('80%')
+  await press('Continue')
+  await press('Skip step')
+  await screen.findByText('Finished')
+  await press('Done')
+  await waitFor(() => expect(screen.queryByText('Finished')).toBeNull())
+})
+
+test('a run that was killed is offered at the next start, and opens paused', async () => {
+  const { chain, status, cuedSec, ...progress } = advance(startRun(chainOf(FOCUS)), 723_000)
+  await launchApp(api => api.playback.saveRun.mutate({ chain, progress }))
+  await screen.findByText(/was at 12:00 of 25:00/)
+  await press('Continue')
+  await screen.findByRole('button', { name: 'Resume' })
+  expect(screen.getByText('8:00')).toBeTruthy()
+})
