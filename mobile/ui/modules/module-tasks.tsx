@@ -12,6 +12,7 @@ import { Divider } from '../ds/surfaces/card'
 import { RowCard } from '../ds/surfaces/row-card'
 import { Body } from '../ds/typography/text'
 import { taskCaption } from '../library/captions'
+import { StepRail } from '../task/step-rail'
 
 /** A module's tasks with their totals and notes. Tapping one shows its steps. */
 export const ModuleTasks = ({ tasks }: { tasks: Routine[] }) =>
@@ -32,6 +33,7 @@ const ModuleTask = ({ task }: { task: Routine }) => {
       />
       <View style={styles.details}>
         <Body>{task.notes}</Body>
+        {open && <StepRail steps={task.steps} />}
         <Divider />
       </View>
     </View>
