@@ -16,5 +16,7 @@ export const passSec = (steps: TimedStep[]) => steps.reduce((sum, step) => sum +
 export const taskTotalSec = (task: Timing) =>
   (passSec(task.steps) * task.repeats + task.restSec) * cycleCount(task) - task.restSec
 
+export const gapsSec = (taskCount: number, gapSec: number) => gapSec * Math.max(0, taskCount - 1)
+
 export const chainTotalSec = (taskTotals: number[], gapSec: number) =>
-  taskTotals.reduce((sum, total) => sum + total, 0) + gapSec * Math.max(0, taskTotals.length - 1)
+  taskTotals.reduce((sum, total) => sum + total, 0) + gapsSec(taskTotals.length, gapSec)

@@ -14,7 +14,9 @@ import { SearchScreen } from '../library/search-screen'
 import { ImportModulesScreen } from '../modules/import-modules-screen'
 import { PlayerScreen } from '../player/player-screen'
 import { ResumeOffer } from '../player/resume-offer'
+import { AddToSessionScreen } from '../sessions/add-to-session-screen'
 import { SessionEditorScreen } from '../sessions/session-editor-screen'
+import { SessionTasksScreen } from '../sessions/session-tasks-screen'
 import { VoicesScreen } from '../settings/voices-screen'
 import { TaskDetailScreen } from '../task/task-detail-screen'
 import type { Routes } from './routes'
@@ -42,6 +44,8 @@ export const RootNavigator = () => {
           <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
           <Stack.Screen name="Player" component={PlayerScreen} />
           <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+          <Stack.Screen name="SessionTasks" component={SessionTasksScreen} />
+          <Stack.Screen name="AddToSession" component={AddToSessionScreen} />
           <Stack.Screen name="Voices" component={VoicesScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />

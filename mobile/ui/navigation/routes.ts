@@ -28,6 +28,8 @@ export type Routes = {
   /** Plays `source` from its start, or opens a saved run, paused. */
   Player: { source: ChainSource } | { saved: { chain: Chain; progress: Progress } }
   SessionEditor: { id: string }
+  SessionTasks: { id: string }
+  AddToSession: { taskId: string }
   Voices: undefined
   Account: undefined
   Paywall: undefined

@@ -1,1 +1,73 @@
-export const SessionEditorScreen = () => null
+import { useQuery } from '@tanstack/react-query'
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
+import ListOrdered from 'lucide-react-native/icons/list-ordered'
+import Play from 'lucide-react-native/icons/play'
+import Plus from 'lucide-react-native/icons/plus'
+
+import { useApi } from '../api'
+import { ButtonRow } from '../ds/buttons/button-row'
+import { FilledButton, IconButton, LinedButton } from '../ds/buttons/buttons'
+import { EmptyState } from '../ds/layout/empty-state'
+import { InnerScreen } from '../ds/layout/screens'
+import { ScrollBody } from '../ds/layout/scroll-body'
+import { SectionLabel } from '../ds/layout/section-label'
+import { Body } from '../ds/typography/text'
+import type { RouteProps } from '../navigation/routes'
+import { FullNotice } from './full-notice'
+import { SessionCard } from './session-card'
+import { SessionItems } from './session-items'
+import { useSessionActions } from './use-session-actions'
+
+/** Each edit is stored as it is made, so there is no Save and leaving loses nothing. */
+export const SessionEditorScreen = ({ route, navigation }: RouteProps<'SessionEditor'>) => {
+  const { id } = route.params
+  const { data: session } = useQuery(useApi().sessions.get.queryOptions(id))
+  const { showMenu } = useSessionActions()
+  const leave = () => navigation.goBack()
+
+  if (!session) {
+    return (
+      <InnerScreen title="Session" onBack={leave}>
+        {session === null && (
+          <EmptyState
+            icon={ListOrdered}
+            title="This session has been deleted"
+            message="You can restore it from Recently deleted, in the Library."
+          />
+        )}
+      </InnerScreen>
+    )
+  }
+
+  const isEmpty = session.items.length === 0
+  return (
+    <InnerScreen
+      title="Session"
+      onBack={leave}
+      actions={<IconButton label="Session options" icon={EllipsisVertical} onPress={() => showMenu(session, leave)} />}
+      footer={
+        <ButtonRow>
+          <LinedButton
+            label="Add tasks"
+            icon={Plus}
+            disabled={session.whyFull !== null}
+            onPress={() => navigation.navigate('SessionTasks', { id })}
+          />
+          <FilledButton
+            label="Play"
+            icon={Play}
+            disabled={isEmpty}
+            onPress={() => navigation.navigate('Player', { source: { kind: 'session', id } })}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScrollBody>
+        <SessionCard session={session} />
+        <FullNotice session={session} />
+        <SectionLabel label="Tasks" />
+        {isEmpty ? <Body>Add a task from your library to play this session.</Body> : <SessionItems session={session} />}
+      </ScrollBody>
+    </InnerScreen>
+  )
+}

@@ -1,11 +1,77 @@
+import { StyleSheet } from 'react-native'
+
 import { AccountSection } from '../account/account-section'
+import { useSettings } from '../api'
+import { ChoiceBar } from '../ds/controls/choice-bar'
+import { SwitchRow } from '../ds/controls/switch-row'
 import { TabScreen } from '../ds/layout/screens'
 import { ScrollBody } from '../ds/layout/scroll-body'
+import { SectionLabel } from '../ds/layout/section-label'
+import { Card, Divider } from '../ds/surfaces/card'
+import { Label, Strong } from '../ds/typography/text'
+import { useChangeSettings } from './use-change-settings'
+import { useSamples } from './use-samples'
+import { VoiceCard } from './voice-card'
 
-export const SettingsScreen = () => (
-  <TabScreen title="Settings" subtitle="Voice, sound and account">
-    <ScrollBody>
-      <AccountSection />
-    </ScrollBody>
-  </TabScreen>
-)
+const CHIMES = [
+  { value: 'bowl', label: 'Bowl' },
+  { value: 'bell', label: 'Bell' },
+  { value: 'marimba', label: 'Marimba' },
+  { value: 'wood', label: 'Wood' },
+] as const
+
+const THEMES = [
+  { value: 'system', label: 'System' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+] as const
+
+export const SettingsScreen = () => {
+  const settings = useSettings()
+  const change = useChangeSettings()
+  const samples = useSamples()
+  return (
+    <TabScreen title="Settings" subtitle="Voice, sound and account">
+      <ScrollBody>
+        <SectionLabel label="Speech" />
+        <VoiceCard />
+
+        <SectionLabel label="Sound" />
+        <Card>
+          <Strong aria-hidden>Chime</Strong>
+          <ChoiceBar
+            label="Chime"
+            options={CHIMES}
+            value={settings.chime}
+            onChange={chime => {
+              change({ chime })
+              samples.chime(chime)
+            }}
+          />
+          <Divider />
+          <SwitchRow
+            label="Volume ducking"
+            hint="On: music plays on, quieter, for the run. Off: music pauses."
+            value={settings.duck}
+            onChange={duck => change({ duck })}
+          />
+        </Card>
+
+        <SectionLabel label="Theme" />
+        <ChoiceBar label="Theme" options={THEMES} value={settings.theme} onChange={theme => change({ theme })} />
+
+        <SectionLabel label="Sharing" />
+        <Card style={styles.sharing}>
+          <Strong>Share templates</Strong>
+          <Label>Coming soon</Label>
+        </Card>
+
+        <AccountSection />
+      </ScrollBody>
+    </TabScreen>
+  )
+}
+
+const styles = StyleSheet.create({
+  sharing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+})

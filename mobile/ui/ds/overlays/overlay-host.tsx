@@ -7,13 +7,16 @@ import type { Scheme } from '@/mobile/theme/tokens'
 
 import { createSlot } from './slot'
 
-type Overlay = { key: number; title: string; scheme: Scheme; content: ReactNode; close: () => void }
+/** The component that asked for an overlay, and its scheme. */
+type Opener = { openerId: string; scheme: Scheme }
+
+type Overlay = Opener & { key: number; title: string; content: ReactNode; close: () => void }
 
 const slot = createSlot<Overlay>()
 let shown = 0
 
 /** Shows a dialog or sheet in place of any other. Resolves with what it was closed with, or undefined if dismissed. */
-export const presentOverlay = <T,>(title: string, scheme: Scheme, render: (close: (result?: T) => void) => ReactNode) =>
+export const presentOverlay = <T,>(title: string, opener: Opener, render: (close: (result?: T) => void) => ReactNode) =>
   new Promise<T | undefined>(resolve => {
     slot.get()?.close()
     Keyboard.dismiss()
@@ -22,8 +25,14 @@ export const presentOverlay = <T,>(title: string, scheme: Scheme, render: (close
       if (slot.get()?.key === key) slot.set(null)
       resolve(result)
     }
-    slot.set({ key, title, scheme, content: render(close), close: () => close() })
+    slot.set({ key, title, ...opener, content: render(close), close: () => close() })
   })
+
+/** Keeps an open overlay in its opener's scheme, as when the system turns dark at dusk. */
+export const followOpener = (opener: Opener) => {
+  const overlay = slot.get()
+  if (overlay?.openerId === opener.openerId) slot.set({ ...overlay, ...opener })
+}
 
 export const OverlayHost = ({ children }: { children: ReactNode }) => {
   const overlay = slot.useContent()

@@ -1,11 +1,11 @@
-import { useMemo, type ReactNode } from 'react'
+import { useEffect, useId, useMemo, type ReactNode } from 'react'
 
 import { useScheme } from '@/mobile/theme/scheme'
 
 import { DangerButton, FilledButton, LinedButton } from '../buttons/buttons'
 import { Body } from '../typography/text'
 import { Dialog } from './dialog'
-import { presentOverlay } from './overlay-host'
+import { followOpener, presentOverlay } from './overlay-host'
 import { PromptDialog, type Prompt } from './prompt-dialog'
 import { Sheet, SheetRow, type SheetAction } from './sheet'
 
@@ -14,9 +14,11 @@ type Question = { title: string; message: string; confirmLabel: string; cancelLa
 /** Dialogs and sheets, in the scheme of the screen that asks for them. */
 export const useOverlays = () => {
   const scheme = useScheme()
+  const openerId = useId()
+  useEffect(() => followOpener({ openerId, scheme }), [openerId, scheme])
   return useMemo(() => {
     const present = <T,>(title: string, render: (close: (result?: T) => void) => ReactNode) =>
-      presentOverlay(title, scheme, render)
+      presentOverlay(title, { openerId, scheme }, render)
 
     const confirm = async ({ title, message, confirmLabel, cancelLabel = 'Cancel', danger }: Question) => {
       const ConfirmButton = danger ? DangerButton : FilledButton
@@ -45,5 +47,5 @@ export const useOverlays = () => {
       )).then(chosen => chosen?.onPress())
 
     return { present, confirm, prompt, menu }
-  }, [scheme])
+  }, [openerId, scheme])
 }

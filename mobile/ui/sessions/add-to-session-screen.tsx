@@ -1,0 +1,55 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+import ListOrdered from 'lucide-react-native/icons/list-ordered'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { v4 as uuid } from 'uuid'
+
+import { useApi } from '../api'
+import { FilledButton } from '../ds/buttons/buttons'
+import { EmptyState } from '../ds/layout/empty-state'
+import { InnerScreen } from '../ds/layout/screens'
+import { LongList } from '../ds/lists/long-list'
+import { showToast } from '../ds/overlays/toast'
+import { quoted } from '../library/captions'
+import type { RouteProps } from '../navigation/routes'
+import { SessionRow } from './session-row'
+import { useSessionActions } from './use-session-actions'
+
+export const AddToSessionScreen = ({ route, navigation }: RouteProps<'AddToSession'>) => {
+  const { taskId } = route.params
+  const api = useApi()
+  const { data: sessions } = useQuery(api.sessions.list.queryOptions())
+  const { mutate: addItem } = useMutation(api.sessions.addItem.mutationOptions())
+  const { askToCreate } = useSessionActions()
+  // One id for the visit, so that a double tap adds once.
+  const [item] = useState(() => ({ id: uuid(), taskId }))
+
+  const finish = ({ name }: { name: string }) => {
+    if (navigation.isFocused()) navigation.goBack()
+    showToast({ message: `Added to ${quoted(name)}` })
+  }
+
+  return (
+    <InnerScreen
+      title="Add to session"
+      onBack={() => navigation.goBack()}
+      footer={<FilledButton label="New session" icon={Plus} onPress={() => askToCreate([taskId], finish)} />}
+    >
+      {sessions?.length === 0 ? (
+        <EmptyState icon={ListOrdered} title="No sessions yet" message="Make one, and this task will be its first." />
+      ) : (
+        <LongList
+          data={sessions}
+          keyExtractor={session => session.id}
+          renderItem={({ item: session }) => (
+            <SessionRow
+              session={session}
+              icon={ListOrdered}
+              onPress={() => addItem({ id: session.id, item }, { onSuccess: () => finish(session) })}
+            />
+          )}
+        />
+      )}
+    </InnerScreen>
+  )
+}

@@ -1,0 +1,102 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import FolderOpen from 'lucide-react-native/icons/folder-open'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { groupBy } from '@/domain/collections'
+import { formatDuration } from '@/domain/duration'
+import { searchTerms } from '@/domain/search'
+import { GUTTER } from '@/mobile/theme/tokens'
+
+import { useApi } from '../api'
+import { ButtonRow } from '../ds/buttons/button-row'
+import { FilledButton } from '../ds/buttons/buttons'
+import { SearchBox } from '../ds/inputs/search-box'
+import { EmptyState } from '../ds/layout/empty-state'
+import { InnerScreen } from '../ds/layout/screens'
+import { Caption, Numeral } from '../ds/typography/text'
+import { Breadcrumb } from '../library/breadcrumb'
+import { dotted, taskCaption, type TaskSummary } from '../library/captions'
+import { LibraryList } from '../library/library-list'
+import { FolderRow, TaskRow } from '../library/rows'
+import { SearchResults } from '../library/search-results'
+import type { RouteProps } from '../navigation/routes'
+import { sessionCaption, type OpenSession } from './captions'
+import { useAddTasks } from './use-add-tasks'
+
+/** The library, where a tap on a task adds it to the session. */
+export const SessionTasksScreen = ({ route, navigation }: RouteProps<'SessionTasks'>) => {
+  const api = useApi()
+  const [query, setQuery] = useState('')
+  const [folderId, setFolderId] = useState<string | null>(null)
+  const { data: session } = useQuery(api.sessions.get.queryOptions(route.params.id))
+  const { data: listing } = useQuery(api.folders.list.queryOptions(folderId, { placeholderData: keepPreviousData }))
+  const add = useAddTasks(route.params.id)
+
+  const leave = () => navigation.goBack()
+  const openFolder = (id: string | null) => {
+    setQuery('')
+    setFolderId(id)
+  }
+  const path = listing?.path ?? []
+  const placesOf = groupBy(session?.items ?? [], item => item.task.id)
+  const captionOf = (task: TaskSummary) => {
+    const places = placesOf.get(task.id)?.length ?? 0
+    return dotted(places > 0 && (places === 1 ? 'Added' : `Added ${places} times`), taskCaption(task))
+  }
+
+  return (
+    <InnerScreen
+      title="Add tasks"
+      onBack={folderId === null ? leave : () => openFolder(path.at(-2)?.id ?? null)}
+      footer={
+        <ButtonRow>
+          {session && <Tally session={session} />}
+          <FilledButton label="Done" onPress={leave} />
+        </ButtonRow>
+      }
+    >
+      <SearchBox label="Search the library" value={query} onChangeText={setQuery} />
+      {searchTerms(query).length > 0 ? (
+        <SearchResults query={query} onFolder={found => openFolder(found.at(-1)?.id ?? null)} onTask={add} />
+      ) : (
+        <>
+          <View style={styles.trail}>
+            <Breadcrumb path={path} onOpen={openFolder} />
+          </View>
+          {listing && listing.folders.length + listing.tasks.length > 0 ? (
+            <LibraryList
+              key={path.at(-1)?.id}
+              folders={listing.folders}
+              tasks={listing.tasks}
+              renderFolder={folder => <FolderRow folder={folder} onPress={() => openFolder(folder.id)} />}
+              renderTask={task => (
+                <TaskRow
+                  task={task}
+                  caption={captionOf(task)}
+                  icon={Plus}
+                  edged={placesOf.has(task.id)}
+                  onPress={() => add(task)}
+                />
+              )}
+            />
+          ) : (
+            listing !== undefined && (
+              <EmptyState icon={FolderOpen} title="No tasks here" message="Create or import tasks in the Library." />
+            )
+          )}
+        </>
+      )}
+    </InnerScreen>
+  )
+}
+
+const Tally = ({ session }: { session: OpenSession }) => (
+  <View>
+    <Numeral>{formatDuration(session.totalSec)}</Numeral>
+    <Caption>{sessionCaption({ taskCount: session.items.length, gapSec: session.gapSec })}</Caption>
+  </View>
+)
+
+const styles = StyleSheet.create({ trail: { paddingHorizontal: GUTTER } })

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Guided Routine Builder</title>
+    <script>
+      // The theme last chosen, so that the first frame has its colour. The app keeps it up to date.
+      document.documentElement.dataset.theme = localStorage.getItem('theme') ?? 'system'
+    </script>
+    <style>
+      html {
+        color-scheme: light dark;
+      }
+      html[data-theme='dark'] {
+        color-scheme: dark;
+      }
+      html[data-theme='light'] {
+        color-scheme: light;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background-color: light-dark(#f5f4f0, #121212);
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Turn on JavaScript to use Guided Routine Builder.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
