@@ -5,7 +5,7 @@ import { characterCount } from './text'
 export const PASSWORD_LENGTH = { min: 8, max: 128 }
 const MAX_EMAIL_LENGTH = 254
 
-const NOT_AN_EMAIL = 'Enter an e-mail address, such as name@example.com'
+const NOT_AN_EMAIL = 'Enter an email address, such as name@example.com'
 
 // Pasted addresses bring along direction marks and zero-width spaces.
 export const emailField = z

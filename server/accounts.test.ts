@@ -33,8 +33,8 @@ describe('signing in', () => {
   })
 
   test.each([
-    [{ email: 'nobody' }, 'email: Enter an e-mail address'],
-    [{ email: 'a\0b@example.com' }, 'email: Enter an e-mail address'],
+    [{ email: 'nobody' }, 'email: Enter an email address'],
+    [{ email: 'a\0b@example.com' }, 'email: Enter an email address'],
     [{ password: '1234567' }, 'password: Use at least 8'],
     [{ password: 'x'.repeat(129) }, 'password: Use at most 128'],
     [{ password: 12345678 }, 'password: Choose a password'],

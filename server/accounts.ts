@@ -22,7 +22,7 @@ export const register = async (backend: Backend, { email, password }: Credential
     .values({ email, passwordHash: await hashPassword(password, backend.passwordCost) })
     .onConflictDoNothing()
     .returning()
-  if (!user) throw new ApiError('email_taken', 'That e-mail address already has an account. Sign in instead.')
+  if (!user) throw new ApiError('email_taken', 'That email address already has an account. Sign in instead.')
   return startSignIn(backend, user.id)
 }
 
@@ -44,7 +44,7 @@ const userWithCredentials = async (backend: Backend, { email, password }: Creden
 
 export const logIn = async (backend: Backend, credentials: Credentials, address: string) => {
   const user = await userWithCredentials(backend, credentials, address)
-  if (!user) throw new ApiError('unauthorized', 'Wrong e-mail address or password.')
+  if (!user) throw new ApiError('unauthorized', 'Wrong email address or password.')
   return startSignIn(backend, user.id)
 }
 

@@ -13,15 +13,15 @@ import { newToken } from './secrets'
 import { users } from './tables'
 
 export const USAGE = `With no command, serves the API. Commands:
-  grant <e-mail> [days]     give an account premium, without an end unless days are given
-  end <e-mail>              end an account's premium now
-  reset-password <e-mail>   set and print a new password, and sign every device out
+  grant <email> [days]     give an account premium, without an end unless days are given
+  end <email>              end an account's premium now
+  reset-password <email>   set and print a new password, and sign every device out
   purge                     erase tombstones older than 30 days (the server does this hourly)
   restored                  after restoring a backup, and before serving: have every device upload again`
 
 const requireUser = async (backend: Backend, email = '') => {
   const user = await findUser(backend, emailField.safeParse(email).data ?? '')
-  if (!user) throw new Refusal(`No account has the e-mail address "${email}".`)
+  if (!user) throw new Refusal(`No account has the email address "${email}".`)
   return user
 }
 
@@ -44,7 +44,7 @@ export const COMMANDS = new Map<string, Command>(
     },
     // The password is made here, so that none is left in a shell's history.
     'reset-password': async (backend, [email, ...rest]) => {
-      if (rest.length > 0) throw new Refusal('Give only the e-mail address: the command chooses the password.')
+      if (rest.length > 0) throw new Refusal('Give only the email address: the command chooses the password.')
       const user = await requireUser(backend, email)
       const password = newToken().slice(0, 16)
       await resetPassword(backend, user, password)

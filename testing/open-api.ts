@@ -6,9 +6,26 @@ import { openContext, type Host } from '@/mobile/api/context'
 
 import { openNodeSqlFile } from './sql-file'
 
+const absent = () => Promise.reject(new Error('This device has no backend'))
+
+const UNLINKED: Host['link'] = {
+  apiUrl: null,
+  fetch: absent,
+  tokenStore: { read: absent, write: absent, clear: absent },
+  billing: { getOffer: absent, purchase: absent, restore: absent, getEntitlement: absent },
+  schedule: () => () => undefined,
+  watchNetwork: () => undefined,
+  watchReturns: () => undefined,
+}
+
 /** The app below its screens, on a fresh in-memory database unless `host` says otherwise. */
 export const openApi = async (host: Partial<Host> = {}) => {
-  const context = await openContext({ openSqlFile: () => Promise.resolve(openNodeSqlFile()), now: Date.now, ...host })
+  const context = await openContext({
+    openSqlFile: () => Promise.resolve(openNodeSqlFile()),
+    now: Date.now,
+    link: UNLINKED,
+    ...host,
+  })
   return { api: createApiClient(context), context }
 }
 

@@ -2,14 +2,13 @@ import type { SqlConnection } from '@/domain/sql-connection'
 import { openStore, type Store } from '@/mobile/db/store'
 import { openAccount, type Account } from '@/mobile/sync/account'
 import { openLibraries } from '@/mobile/sync/libraries'
-import { UNLINKED, type Link } from '@/mobile/sync/link'
+import type { Link } from '@/mobile/sync/link'
 
 /** What the API needs from the device that it runs on. */
 export type Host = {
   openSqlFile: (name: string) => Promise<SqlConnection>
   now: () => number
-  /** Without it the app has no backend. */
-  link?: Link
+  link: Link
 }
 
 export type ApiContext = {
@@ -20,7 +19,7 @@ export type ApiContext = {
   account: Account
 }
 
-export const openContext = async ({ openSqlFile, now, link = UNLINKED }: Host): Promise<ApiContext> => {
+export const openContext = async ({ openSqlFile, now, link }: Host): Promise<ApiContext> => {
   const libraries = await openLibraries(async name => openStore(await openSqlFile(name), now))
   const account = await openAccount(link, libraries)
   const library = (): Store => {

@@ -45,7 +45,7 @@ test('a refusal carries the server’s message, and no answer reads offline', as
   line.onNext('POST', FAULTS.fail)
   await expect(api.account.logIn.mutate(credentials)).rejects.toThrow('could not be reached')
   expect(await state()).toMatchObject({ status: 'offline' })
-  await expect(api.account.logIn.mutate(credentials)).rejects.toThrow('Wrong e-mail address or password.')
+  await expect(api.account.logIn.mutate(credentials)).rejects.toThrow('Wrong email address or password.')
   expect(await state()).toMatchObject({ status: 'idle', email: null })
   await expect((await openApi()).api.account.logIn.mutate(credentials)).rejects.toThrow('no sync server')
 })

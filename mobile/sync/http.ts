@@ -3,7 +3,7 @@ import type { z } from 'zod'
 import { Refusal } from '@/domain/refusal'
 import { errorReplySchema } from '@/domain/wire'
 
-import { NO_BACKEND, type Link } from './link'
+import type { Link } from './link'
 
 export const TIMEOUT_MS = 10_000
 
@@ -54,7 +54,7 @@ const exchangeText = async (link: Link, url: string, init: RequestInit) => {
 }
 
 export const request = async <T>(link: Link, { path, body, reply }: Call<T>, accessToken?: string) => {
-  if (link.apiUrl === null) throw new Refusal(NO_BACKEND)
+  if (link.apiUrl === null) throw new Refusal('This build of the app has no sync server.')
   const { response, text } = await exchangeText(link, link.apiUrl.replace(/\/+$/, '') + path, {
     method: body === undefined ? 'GET' : 'POST',
     headers: {

@@ -14,13 +14,14 @@ export type Turn = { world: World; actor: Actor; roll: (bound: number) => number
 
 export type Action = (turn: Turn) => Promise<unknown>
 
-/** Ids are random, so the choice goes by marks, which a seed repeats. */
+/** Ids are random, so the choice goes by times and marks, which a seed repeats. */
 const pick = async <K extends WholeRecord['kind']>({ actor, roll }: Turn, ...kinds: K[]) => {
-  const label = (whole: WholeRecord) => markOf(whole) + whole.record.updatedAt
+  const label = (whole: WholeRecord) => whole.record.updatedAt + markOf(whole)
   const candidates = (await actor.phone.records())
     .filter((whole): whole is Extract<WholeRecord, { kind: K }> => kinds.includes(whole.kind as K))
     .sort((a, b) => label(a).localeCompare(label(b)))
-  return candidates[roll(candidates.length)]
+  // Half of all choices fall on the first, so that phones often meet on one record.
+  return candidates[roll(2) * roll(candidates.length)]
 }
 
 const pickFolderId = async (turn: Turn) =>

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
-import { and, eq, inArray, isNull } from 'drizzle-orm'
+import { inArray } from 'drizzle-orm'
 import fc from 'fast-check'
 
 import { DAY_MS } from '@/domain/limits'
-import { records, users } from '@/server/tables'
+import { users } from '@/server/tables'
 
 import { EDITS, openEditor, saveEditor, type Action, type Turn } from './edits'
 import { delayReply, FAULTS, refuse } from './line'
@@ -25,6 +25,14 @@ const restart: Action = async ({ actor }) => {
   actor.phone.line.clearSwitches()
   await actor.phone.restart()
   await actor.phone.sync()
+}
+
+/** A sync that ends well leaves the phone with just what the server has. */
+const cleanSync: Action = async ({ world, actor: { phone } }) => {
+  await phone.sync()
+  const { email, status } = await phone.state()
+  if (email === null || status !== 'idle') return
+  assert.deepEqual(await phone.records(), await world.recordsOnServer(email), 'A synced phone and the server differ')
 }
 
 const troubledSync: Action = async turn => {
@@ -49,11 +57,38 @@ const killedSync: Action = async turn => {
   await restart(turn)
 }
 
+/** Two phones edit at about the same time, the second perhaps while it is pulling the first one's edit. */
+const race: Action = async turn => {
+  const rival = { ...turn, actor: oneOf(turn, turn.world.actors) }
+  await cleanSync(rival)
+  await cleanSync(turn)
+  const isDuringPull = turn.roll(2) === 0
+  if (!isDuringPull) await EDITS.editTask(turn)
+  await EDITS.editTask(rival)
+  await cleanSync(rival)
+  if (isDuringPull)
+    turn.actor.phone.line.onNext(
+      'GET /sync',
+      delayReply(() => EDITS.editTask(turn))
+    )
+  await turn.actor.phone.sync()
+  turn.actor.phone.line.clearSwitches()
+}
+
+/** One phone deletes something, and the others stay away until its tombstone is purged. */
+const absence: Action = async turn => {
+  await (turn.actor.editing ? saveEditor : EDITS.delete)(turn)
+  await cleanSync(turn)
+  turn.world.server.passTime(45 * DAY_MS)
+  await turn.world.server.operate('purge')
+}
+
 const ACTIONS: [weight: number, Action][] = [
-  [40, edit],
+  [30, edit],
   [5, openEditor],
-  [22, ({ actor }) => actor.phone.sync()],
-  [10, troubledSync],
+  [24, cleanSync],
+  [12, troubledSync],
+  [6, race],
   [3, killedSync],
   [2, restart],
   [4, ({ actor: { phone }, roll }) => Promise.resolve((phone.line.isCut = roll(3) === 0))],
@@ -61,13 +96,7 @@ const ACTIONS: [weight: number, Action][] = [
   [4, turn => turn.world.signIn(turn.actor, turn.world.emails[turn.roll(3) === 0 ? 1 : 0])],
   [1, ({ actor }) => actor.phone.api.account.logOut.mutate()],
   [2, ({ world }) => Promise.resolve(world.server.passTime(20 * 60_000))],
-  [
-    2,
-    ({ world: { server } }) => {
-      server.passTime(45 * DAY_MS)
-      return server.operate('purge')
-    },
-  ],
+  [2, absence],
 ]
 
 const WEIGHTED = ACTIONS.flatMap(([weight, action]) => Array<Action>(weight).fill(action))
@@ -79,13 +108,7 @@ const checkAccount = async (world: World, email: string) => {
     await actor.phone.sync()
     await world.signIn(actor, email)
   }
-  const rows = await world.server.backend.sql
-    .select({ whole: records.whole })
-    .from(records)
-    .innerJoin(users, eq(users.id, records.userId))
-    .where(and(eq(users.email, email), isNull(records.deletedAt)))
-  const onServer = rows.map(row => row.whole).sort((a, b) => (a.record.id < b.record.id ? -1 : 1))
-
+  const onServer = await world.recordsOnServer(email)
   for (const { phone } of world.actors) {
     const { status, waitingCount } = await phone.state()
     assert.deepEqual({ status, waitingCount }, { status: 'idle', waitingCount: 0 })
@@ -100,7 +123,7 @@ const checkAccount = async (world: World, email: string) => {
 
 /** Plays one random history of three phones and two accounts, and throws unless all agree and nothing is lost. */
 export const playHistory = async (server: StandIn, seed: number) => {
-  const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: TURNS * 12 })
+  const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: TURNS * 20 })
   const roll = (bound: number) => (numbers.pop() as number) % Math.max(1, bound)
   const world = await openWorld(server)
   try {

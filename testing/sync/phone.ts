@@ -1,5 +1,5 @@
 import type { SqlConnection } from '@/domain/sql-connection'
-import { nameOf } from '@/domain/wire'
+import { nameOf, type WholeRecord } from '@/domain/wire'
 import { readWholeRecords, RECORD_TABLES } from '@/mobile/db/whole-records'
 import { createLocalBilling } from '@/mobile/device/billing'
 import type { Link } from '@/mobile/sync/link'
@@ -11,6 +11,8 @@ import type { StandIn } from './stand-in'
 import { premiumUser } from './wire-client'
 
 type Server = { url?: string; fetch: Link['fetch']; now: () => number }
+
+export const byRecordId = (a: WholeRecord, b: WholeRecord) => (a.record.id < b.record.id ? -1 : 1)
 
 /** The app below its screens, on real SQLite, with its timers, network and clock in the test's hands. */
 export const openPhone = async (server: Server, openFile: () => SqlConnection = openNodeSqlFile) => {
@@ -83,7 +85,7 @@ export const openPhone = async (server: Server, openFile: () => SqlConnection = 
           wanted.push(...rows.map(row => ({ ...row, kind })))
         }
         const live = (await readWholeRecords(db, wanted)).filter(({ record }) => record.deletedAt === null)
-        return live.sort((a, b) => (a.record.id < b.record.id ? -1 : 1))
+        return live.sort(byRecordId)
       }),
 
     close: async () => {

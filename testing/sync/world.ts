@@ -1,7 +1,10 @@
+import { and, eq, isNull } from 'drizzle-orm'
+
 import type { Task } from '@/domain/task'
 import { nameOf, type WholeRecord } from '@/domain/wire'
+import { records, users } from '@/server/tables'
 
-import { openPhone, type Phone } from './phone'
+import { byRecordId, openPhone, type Phone } from './phone'
 import { freshEmail, PASSWORD, type StandIn } from './stand-in'
 
 /** A phone, and the task that its editor has open. */
@@ -42,6 +45,15 @@ export const openWorld = async (server: StandIn) => {
     release: (whole: WholeRecord) => {
       const mark = marks.get(markOf(whole))
       if (mark) mark.isOwed = false
+    },
+
+    recordsOnServer: async (email: string) => {
+      const rows = await server.backend.sql
+        .select({ whole: records.whole })
+        .from(records)
+        .innerJoin(users, eq(users.id, records.userId))
+        .where(and(eq(users.email, email), isNull(records.deletedAt)))
+      return rows.map(row => row.whole).sort(byRecordId)
     },
 
     signIn: async (actor: Actor, email: string) => {

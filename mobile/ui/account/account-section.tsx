@@ -31,7 +31,7 @@ const AccountActions = ({ account }: { account: AccountState }) => {
     <>
       <ButtonRow>
         <LinedButton
-          label={account.email === null ? 'Sign in' : 'Manage account'}
+          label={account.email === null ? 'Sign in' : 'Account'}
           disabled={disabled}
           onPress={() => navigation.navigate('Account')}
         />

@@ -48,6 +48,7 @@ const Offer = ({ account, onBack }: { account: AccountState; onBack: () => void 
           </Body>
           <Divider />
           <Numeral>{offer.data?.priceText ?? '…'}</Numeral>
+          {offer.data?.isSandbox && <Body tone="accentText">A sandbox price: nothing is charged.</Body>}
           <Body>Everything else is free. If premium ends, your library stays on your devices.</Body>
         </Card>
         {offer.data?.isSandbox && <SandboxCard />}

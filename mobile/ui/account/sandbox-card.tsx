@@ -22,7 +22,7 @@ export const SandboxCard = () => {
   return (
     <Card>
       <Label>Sandbox purchase</Label>
-      <Body>No store is connected and nothing is charged. Choose how the test purchase ends.</Body>
+      <Body>No store is connected. Choose how the test purchase ends.</Body>
       <ChoiceBar label="How the test purchase ends" options={OUTCOMES} value={outcome} onChange={setOutcome} />
     </Card>
   )

@@ -99,7 +99,7 @@ export const SignInForm = ({ account, onDone }: { account: AccountState; onDone:
         />
         {isNew && (
           <Caption>
-            At least {PASSWORD_LENGTH.min} characters. Keep it safe: we send no e-mail, not even to reset it.
+            At least {PASSWORD_LENGTH.min} characters. Keep it safe: we send no email, not even to reset it.
           </Caption>
         )}
         <SwitchRow label="Show password" value={showsPassword} onChange={setShowsPassword} />
