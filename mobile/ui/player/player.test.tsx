@@ -1,15 +1,21 @@
 import { expect, jest, test } from '@jest/globals'
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { speak } from 'expo-speech'
 
 import { advance, startRun } from '@/domain/playback/run'
 import { chainOf } from '@/testing/chains'
 import { addTask } from '@/testing/open-api'
-import { launchApp, press } from '@/testing/phone/launch'
+import { launchApp } from '@/testing/phone/launch'
 import { routine, step } from '@/testing/routines'
 
 // A clock that stands still, so that only the presses move the run.
 jest.mock('@/mobile/device/clock', () => ({ monotonicMs: () => 0 }))
+
+/** Also waits for the navigator, which hears a moment later whether the screen may be left. */
+const press = async (name: string) => {
+  const button = await screen.findByRole('button', { name })
+  await act(() => Promise.resolve(fireEvent.press(button)))
+}
 
 const FOCUS = routine('Focus', { steps: [step('Work', 1200), step('Break', 300)] })
 

@@ -3,7 +3,7 @@ import Square from 'lucide-react-native/icons/square'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { formatDuration } from '@/domain/duration'
-import { countersText, readoutOf } from '@/domain/playback/readout'
+import { readoutOf } from '@/domain/playback/readout'
 import type { Run } from '@/domain/playback/run'
 import { useColors } from '@/mobile/theme/scheme'
 import { GUTTER, space } from '@/mobile/theme/tokens'
@@ -11,12 +11,14 @@ import { GUTTER, space } from '@/mobile/theme/tokens'
 import { FilledButton, LinedButton } from '../ds/buttons/buttons'
 import { Card, Divider } from '../ds/surfaces/card'
 import { Body, Figure, Label, Title } from '../ds/typography/text'
+import { CountersLine } from './counters-line'
 
 type SummaryProps = { run: Run; onContinue: () => void; onDone: () => void }
 
 export const RunSummary = ({ run, onContinue, onDone }: SummaryProps) => {
   const { doneSec, totalSec, counters } = readoutOf(run)
   const isFinished = run.status === 'finished'
+  const isEndless = totalSec === Infinity
   const color = useColors()[isFinished ? 'done' : 'accentLine']
   const Icon = isFinished ? Check : Square
   return (
@@ -34,14 +36,14 @@ export const RunSummary = ({ run, onContinue, onDone }: SummaryProps) => {
               <Figure>{formatDuration(Math.floor(run.playedMs / 1000))}</Figure>
             </View>
             <View style={styles.figure}>
-              <Label>Progress</Label>
-              <Figure>{totalSec === Infinity ? '∞' : `${Math.floor((100 * doneSec) / totalSec)}%`}</Figure>
+              <Label>{isEndless ? 'Cycles done' : 'Progress'}</Label>
+              <Figure>{isEndless ? run.position.cycle : `${Math.floor((100 * doneSec) / totalSec)}%`}</Figure>
             </View>
           </View>
           {counters.length > 0 && (
             <>
               <Divider />
-              <Label style={styles.centred}>{countersText(counters)}</Label>
+              <CountersLine counters={counters} />
             </>
           )}
         </Card>

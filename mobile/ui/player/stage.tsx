@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { formatDuration } from '@/domain/duration'
-import { countersText, outOf, type Readout } from '@/domain/playback/readout'
+import { outOf, type Readout } from '@/domain/playback/readout'
 import { characterCount } from '@/domain/text'
 import { scalableFont, useFontScale } from '@/mobile/device/text-metrics'
 import type { Moment } from '@/mobile/player/runner'
@@ -11,6 +11,7 @@ import { COLUMN_WIDTH, FONTS, GUTTER, space } from '@/mobile/theme/tokens'
 
 import { Body, Figure, Label, Numeral } from '../ds/typography/text'
 import { CountdownRing } from './countdown-ring'
+import { CountersLine } from './counters-line'
 import { RoundSquares } from './round-squares'
 
 const WORD_SIZES = [60, 48, 40, 32, 26, 22, 18, 16]
@@ -36,10 +37,11 @@ const digitsOf = ({ secondsLeft, holding }: Readout) => {
   return secondsLeft < 60 ? String(secondsLeft) : formatDuration(secondsLeft)
 }
 
-const hintOf = ({ segment, holding }: Readout, isPaused: boolean) => {
+const hintOf = ({ segment, holding }: Readout, isPaused: boolean, hasRoom: boolean) => {
   if (isPaused) return 'Paused'
-  if (holding) return 'Tap to go on'
-  return segment.holds ? 'Tap when done' : null
+  if (!segment.holds) return null
+  if (!hasRoom) return 'Tap'
+  return holding ? 'Tap to go on' : 'Tap when done'
 }
 
 /**
@@ -65,7 +67,7 @@ export const Stage = ({ moment, readout, onTap }: { moment: Moment; readout: Rea
   const digits = digitsOf(readout)
   const digitSize = (ringSize * Math.min(0.36, 1.5 / digits.length)) / fontScale
   const isPaused = moment.run.status === 'paused'
-  const hint = hintOf(readout, isPaused)
+  const hint = hintOf(readout, isPaused, ringSize >= 170 * fontScale)
   const tapTarget = { accessible: false, tabIndex: -1, onPress: onTap } as const
 
   return (
@@ -112,7 +114,7 @@ export const Stage = ({ moment, readout, onTap }: { moment: Moment; readout: Rea
             {next === null ? 'Last step' : `Next: ${next}`}
           </Body>
           <RoundSquares task={segment.task} position={moment.run.position} />
-          <Label style={styles.centred}>{countersText(counters)}</Label>
+          <CountersLine counters={counters} />
         </View>
       </Pressable>
     </ScrollView>
