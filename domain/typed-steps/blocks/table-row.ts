@@ -122,8 +122,8 @@ export const tableRow = (line: Line, texts: string[], columns: Column[]) => {
     )
     const isOneTime =
       new Set(work.map(({ unitSec }) => unitSec)).size === work.length && work.every(({ unitSec }) => unitSec)
-    const [first, ...later] =
-      isOneTime || work.length < 2 ? [{ word: '', tokens: summed(work.map(({ tokens }) => tokens)) }] : work
+    const whole = { word: '', tokens: summed(work.map(({ tokens }) => tokens)) }
+    const [first = whole, ...later] = isOneTime || work.length < 2 ? [] : work
     if (later.some(({ word }) => !word))
       throw unreadable('table', 'This row has more than one time. Keep one column of times.')
     const step = (words: Token[], tokens: Token[], own: Token[] = []) => {
@@ -133,14 +133,14 @@ export const tableRow = (line: Line, texts: string[], columns: Column[]) => {
     }
     const titled = (word: string) => (word ? [literal(lex(word).map(lexeme => ({ ...lexeme, spaced: true })))] : [])
     const others = [...later, ...rests].flatMap(({ word, tokens }) => step(titled(word), tokens))
-    const firstName = first?.word ? [literal(lexemesOf([...name, ...titled(first.word)]))] : name
-    if (others.length === 0) return step(firstName, first?.tokens ?? [], counts)
+    const firstName = first.word ? [literal(lexemesOf([...name, ...titled(first.word)]))] : name
+    if (others.length === 0) return step(firstName, first.tokens, counts)
     // A rest follows each set, not each repetition.
     const isOuter = (count: Token) => count.type === 'count' && (count.of !== 'reps' || later.length > 0)
     checkValues(counts)
     const inner = step(
       firstName,
-      first?.tokens ?? [],
+      first.tokens,
       counts.filter(count => !isOuter(count))
     )
     return ofType(counts.filter(isOuter), 'count').reduce(

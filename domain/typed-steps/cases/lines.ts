@@ -57,6 +57,7 @@ export const LINES: Record<string, Case[]> = {
     ['<b>x</b> 5s', '<b>x</b>=5'],
     ["O'Neil 5s", "O'Neil=5"],
     ['ॐ 4s', 'ॐ=4'],
+    ['\x1b[32mPlank\x1b[0m 30s', 'Plank=30'],
     ['Smile :) 5s', 'Smile :)=5'],
     ['Plank 💪 30s', 'Plank 💪=30'],
     ['🔔 5s', '🔔=5'],

@@ -83,6 +83,8 @@ export const REFUSALS: Record<string, Case[]> = {
     ['3 rounds:\nRun 60s\nWalk 90s\nCool down 5 min', '1:unclear-count'],
     ['## Left\nA 1s\n## Right\nB 2s\n\nRepeat 3 times', '6:unclear-count'],
     ['Repeat 3 times', '1:unclear-count'],
+    ['Om 4s x∞', '1:unclear-count'],
+    ['Plank 30s\n~~Squat 20s~~', '2:unclear-duration'],
     ['10 reps in 30s', '1:unclear-count'],
     ['Bridge 5s x 8-12', '1:range'],
     ['Lunge 30s both sides', '1:unclear-sides'],

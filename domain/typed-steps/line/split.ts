@@ -56,7 +56,7 @@ const splitAtSeparator = (gap: Gap, strength: number) => {
   const places = tokens.flatMap((token, at) => (token.type === 'separator' && token.strength === strength ? at : []))
   // A count that stands alone looks back: "Om 4s, 3 times, rest 10s".
   const firstWord = tokens.findIndex(isWord)
-  const first = places.filter(at => firstWord < 0 || at < firstWord).at(-1) ?? (places[0] as number)
+  const first = places.filter(at => firstWord < 0 || at < firstWord).at(-1) ?? Math.min(...places)
   const last = places.at(-1) as number
   const between = tokens.slice(first + 1, last)
   if (!hasWords(between)) return first

@@ -1,8 +1,11 @@
 import { RANGES } from '../../limits'
 import { fix, quoted, replace, Unreadable, unreadable } from '../problem'
 import { textOf } from '../text/lexemes'
+import { mentions, phrases } from '../text/phrases'
 import { writeDuration } from '../tokens/durations'
-import { ofType, type Token, type TokenOf } from '../tokens/token'
+import { ofType, openWords, type Token, type TokenOf } from '../tokens/token'
+
+const ENDLESS = phrases('x∞|∞x|repeat forever|loop forever|on loop')
 
 const checkWholeSeconds = (tokens: Token[]) => {
   const broken = ofType(tokens, 'duration').filter(({ sec }) => !Number.isInteger(sec) && sec < RANGES.durationSec.max)
@@ -39,6 +42,10 @@ export const checkValues = (tokens: Token[]) => {
   const [unsure] = ofType(tokens, 'doubt')
   if (unsure) throw new Unreadable(unsure.doubt)
   checkWholeSeconds(tokens)
+  const lexemes = openWords(tokens)
+  if (lexemes.some(({ key }) => key === '~~')) throw unreadable('unclear-duration', 'This is struck out. Is it a step?')
+  if (mentions(ENDLESS, lexemes))
+    throw unreadable('unclear-count', 'To play without end, set the loop to Infinite in the editor.')
   const { min, max } = RANGES.repeats
   const counts = ofType(tokens, 'count')
   const count = counts.find(({ times }) => !Number.isInteger(times) || times < min || times > max)

@@ -11,12 +11,13 @@ const INVISIBLE = '\0-\b\x0e-\x1f\x7f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e
 const PIECES = new RegExp(
   [
     `(\\s+)`,
-    `([${INVISIBLE}]+)`,
+    // With a terminal's colour codes.
+    `(\x1b\\[[\\d;]{0,16}m|[${INVISIBLE}])`,
     // Not a keycap emoji.
-    `(\\p{Nd}{1,64}(?![\ufe0f\u20e3]))`,
+    `(\\p{Nd}{1,64}(?!\ufe0f|\u20e3))`,
     // The first choice parts the unit from the count in "4sx3".
-    `((?:s|secs?|min)(?=x\\d)|[${UNSPACED}]|(?=[\\p{L}\\p{M}])(?:(?![${UNSPACED}])[\\p{L}\\p{M}\u200c\u200d]){1,64})`,
-    `''|’’|′′|[-=]{1,2}>|\\*\\*|__|~~|[^][\ufe0f\u200d\u20e3]{0,2}`,
+    `((?:s|secs?|min)(?=x\\d)|[${UNSPACED}]|(?=[\\p{L}\\p{M}])(?:(?![${UNSPACED}])[\\p{L}\\p{M}]|\u200c|\u200d){1,64})`,
+    `''|’’|′′|[-=]{1,2}>|\\*\\*|__|~~|[^](?:\ufe0f|\u200d|\u20e3){0,2}`,
   ].join('|'),
   'gu'
 )
