@@ -57,7 +57,8 @@ export const Stage = ({ moment, readout, onTap }: { moment: Moment; readout: Rea
 
   const width = Math.min(window.width, COLUMN_WIDTH) - 2 * GUTTER
   const room = height - DETAILS_HEIGHT * fontScale - 3 * space[16]
-  const ringSize = Math.max(120, Math.min(width * 0.8, room * (widthInLetters(heading) > 100 ? 0.45 : 0.62)))
+  const smallestRing = 60 + 60 * fontScale
+  const ringSize = Math.max(smallestRing, Math.min(width * 0.8, room * (widthInLetters(heading) > 100 ? 0.45 : 0.62)))
   // The same box for every word, so that the ring stays still from step to step.
   const wordHeight = Math.max(0, Math.min(room - ringSize, 170))
   const wordSize = Math.max(
