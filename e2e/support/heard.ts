@@ -26,9 +26,21 @@ const recorder = (voices: BrowserVoice[]) => `{
     heard.push({ kind: 'word', text, voice: voice && voice.voiceURI, rate, pitch, at: performance.now() })
     queueMicrotask(() => ['start', 'end'].forEach(type => utterance.dispatchEvent(new Event(type))))
   }
+  // Preloaded sounds play from blobs, so each blob's address is traced back to its file.
+  const origins = new Map()
+  const { blob } = Response.prototype
+  Response.prototype.blob = function () {
+    return blob.call(this).then(data => (origins.set(data, this.url), data))
+  }
+  const { createObjectURL } = URL
+  URL.createObjectURL = data => {
+    const url = createObjectURL(data)
+    origins.set(url, origins.get(data))
+    return url
+  }
   const play = HTMLMediaElement.prototype.play
   HTMLMediaElement.prototype.play = function () {
-    const name = this.src.split('/').pop().split('.')[0]
+    const name = (origins.get(this.src) ?? this.src).split('/').pop().split('.')[0]
     if (name !== 'silence') heard.push({ kind: 'sound', name, volume: this.volume, at: performance.now() })
     return play.call(this)
   }

@@ -4,6 +4,7 @@ import { createApiClient } from '@/mobile/api/client'
 import { openContext } from '@/mobile/api/context'
 import type { ApiRouter } from '@/mobile/api/router'
 import { deviceLink } from '@/mobile/device/link'
+import { keepSoundsForOffline } from '@/mobile/device/offline-sounds'
 import { becomeSoleInstance } from '@/mobile/device/sole-instance'
 import { openSqlFile } from '@/mobile/device/sql-file'
 
@@ -24,6 +25,7 @@ export const startUp = async (onWaitingForOtherTab: () => void) => {
   )
   await queryClient.fetchQuery(api.settings.get.queryOptions())
   await queryClient.prefetchQuery(api.folders.list.queryOptions(null))
+  keepSoundsForOffline()
   return { client, queryClient }
 }
 
