@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test'
 import { launchOptions } from '@/e2e/support/chromium'
 
 const CHARCOAL = '#121212'
-const GOLD = '#ffc300'
+const ACCENT = '#ffc300'
 const TRACK = '#3a3a3a'
 
 const VOICE_BARS = [16, 42, 28].map((height, index) => `M${35 + index * 15} ${50 - height / 2}v${height}`)
@@ -12,8 +12,8 @@ const VOICE_BARS = [16, 42, 28].map((height, index) => `M${35 + index * 15} ${50
 const MARK = `
   <g fill="none" stroke-linecap="round" stroke-width="9">
     <circle cx="50" cy="50" r="45" stroke="${TRACK}"/>
-    <path d="M50 5A45 45 0 1 1 5 50" stroke="${GOLD}"/>
-    <path d="${VOICE_BARS.join('')}" stroke="${GOLD}"/>
+    <path d="M50 5A45 45 0 1 1 5 50" stroke="${ACCENT}"/>
+    <path d="${VOICE_BARS.join('')}" stroke="${ACCENT}"/>
   </g>`
 
 /** `share` is how much of the width the mark takes. Android may crop all but the middle 66/108 of its foreground. */
