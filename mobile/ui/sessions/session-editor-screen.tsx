@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import ListOrdered from 'lucide-react-native/icons/list-ordered'
 import Play from 'lucide-react-native/icons/play'
-import Plus from 'lucide-react-native/icons/plus'
 
 import { useApi } from '../api'
 import { ButtonRow } from '../ds/buttons/button-row'
@@ -49,7 +48,6 @@ export const SessionEditorScreen = ({ route, navigation }: RouteProps<'SessionEd
         <ButtonRow>
           <LinedButton
             label="Add tasks"
-            icon={Plus}
             disabled={session.whyFull !== null}
             onPress={() => navigation.navigate('SessionTasks', { id })}
           />

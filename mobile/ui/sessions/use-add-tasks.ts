@@ -11,7 +11,7 @@ const DOUBLE_TAP_MS = 400
 /** Returns the function that adds a task to the end of a session. A double tap adds it once. */
 export const useAddTasks = (id: string) => {
   const api = useApi()
-  const { mutate: addItem } = useMutation(api.sessions.addItem.mutationOptions())
+  const { mutateAsync: addItem } = useMutation(api.sessions.addItem.mutationOptions())
   const { mutate: removeItem } = useMutation(api.sessions.removeItem.mutationOptions())
   const last = useRef({ taskId: '', deafUntil: 0 })
 
@@ -22,12 +22,10 @@ export const useAddTasks = (id: string) => {
     last.current = tap
     const item = { id: uuid(), taskId: task.id }
     const undo = { label: 'Undo', onPress: () => removeItem({ id, itemId: item.id }) }
-    addItem(
-      { id, item },
-      {
-        onSuccess: () => showToast({ message: `Added ${quoted(task.title)}`, action: undo }),
-        onSettled: () => (tap.deafUntil = performance.now() + DOUBLE_TAP_MS),
-      }
-    )
+    void addItem({ id, item })
+      .then(() => showToast({ message: `Added ${quoted(task.title)}`, action: undo }))
+      // A failure has had its toast already.
+      .catch(() => undefined)
+      .finally(() => (tap.deafUntil = performance.now() + DOUBLE_TAP_MS))
   }
 }

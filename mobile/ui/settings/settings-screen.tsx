@@ -7,7 +7,7 @@ import { SwitchRow } from '../ds/controls/switch-row'
 import { TabScreen } from '../ds/layout/screens'
 import { ScrollBody } from '../ds/layout/scroll-body'
 import { SectionLabel } from '../ds/layout/section-label'
-import { Card, Divider } from '../ds/surfaces/card'
+import { Card } from '../ds/surfaces/card'
 import { Label, Strong } from '../ds/typography/text'
 import { useChangeSettings } from './use-change-settings'
 import { useSamples } from './use-samples'
@@ -36,22 +36,20 @@ export const SettingsScreen = () => {
         <SectionLabel label="Speech" />
         <VoiceCard />
 
-        <SectionLabel label="Sound" />
+        <SectionLabel label="Chime" />
+        <ChoiceBar
+          label="Chime"
+          options={CHIMES}
+          value={settings.chime}
+          onChange={chime => {
+            change({ chime })
+            samples.chime(chime)
+          }}
+        />
         <Card>
-          <Strong aria-hidden>Chime</Strong>
-          <ChoiceBar
-            label="Chime"
-            options={CHIMES}
-            value={settings.chime}
-            onChange={chime => {
-              change({ chime })
-              samples.chime(chime)
-            }}
-          />
-          <Divider />
           <SwitchRow
             label="Volume ducking"
-            hint="On: music plays on, quieter, for the run. Off: music pauses."
+            hint={'On: music plays on, quieter, for the run.\nOff: music pauses.'}
             value={settings.duck}
             onChange={duck => change({ duck })}
           />

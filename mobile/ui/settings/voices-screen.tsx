@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check'
+import Circle from 'lucide-react-native/icons/circle'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import SearchX from 'lucide-react-native/icons/search-x'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeX from 'lucide-react-native/icons/volume-x'
@@ -73,7 +74,7 @@ const VoiceList = ({ voices }: { voices: Voice[] }) => {
                 aria-checked={id === chosenId}
                 title={name}
                 caption={language}
-                icon={id === chosenId ? Check : undefined}
+                icon={id === chosenId ? CircleCheck : Circle}
                 edged={id === chosenId}
                 onPress={() => choose(id)}
               />
