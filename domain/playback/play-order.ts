@@ -12,7 +12,8 @@ const MOST_BLOCKS = 48
 
 const nameOf = ({ word }: Step) => {
   const name = word.trim().replace(/\s+/g, ' ') || 'Silence'
-  return characterCount(name) > NAME_LENGTH ? withSuffix(name, '…', NAME_LENGTH) : name
+  if (characterCount(name) <= NAME_LENGTH) return name
+  return withSuffix(name, '…', NAME_LENGTH).replace(/[,.;:]? \S*…$/, '…')
 }
 
 /** Up to `most` steps in full. Of more, the first few and how many follow. */

@@ -16,26 +16,35 @@ export type EditorFieldsRef = { reveal: (inputName: string) => void }
 
 type EditorFieldsProps = { editor: Editor; onTypeSteps: () => void; ref: Ref<EditorFieldsRef> }
 
-const ROOM_ABOVE = 96
+const ROOM_ABOVE = 140
 
 /** Everything that scrolls. It goes inside a `ScrollBody`. */
 export const EditorFields = ({ editor, onTypeSteps, ref }: EditorFieldsProps) => {
   const scroll = use(EnclosingScroll)
   const content = useRef<ComponentRef<typeof View>>(null)
 
+  const scrollTo = (name: string) =>
+    content.current?.measureInWindow((_left, top) =>
+      editor.inputs
+        .get(name)
+        ?.measureInWindow((_x, y) => scroll?.current?.scrollTo({ y: y - top - ROOM_ABOVE, animated: false }))
+    )
+
   useImperativeHandle(ref, () => ({
     reveal: name => {
       editor.inputs.focus(name)
-      content.current?.measureInWindow((_left, top) =>
-        editor.inputs
-          .get(name)
-          ?.measureInWindow((_x, y) => scroll?.current?.scrollTo({ y: y - top - ROOM_ABOVE, animated: false }))
-      )
+      scrollTo(name)
     },
   }))
 
+  // A new step takes the focus before the list has given it a place, so it is scrolled to once the list has grown.
+  const showNewStep = () => {
+    const name = editor.inputs.takeArrival()
+    if (name) scrollTo(name)
+  }
+
   return (
-    <View ref={content} collapsable={false} style={styles.fields}>
+    <View ref={content} collapsable={false} onLayout={showNewStep} style={styles.fields}>
       <TitleField editor={editor} />
       <StepsSection editor={editor} onTypeSteps={onTypeSteps} />
       <LoopSection editor={editor} />

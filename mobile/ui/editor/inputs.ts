@@ -12,6 +12,7 @@ export const stepInput = (id: string, part: 'word' | 'minutes' | 'seconds' | 're
 export const createInputs = () => {
   const boxes = new Map<string, TextBoxRef>()
   let awaited: string | null = null
+  let arrived: string | null = null
   return {
     get: (name: string) => boxes.get(name),
     isAwaited: (name: string) => name === awaited,
@@ -20,7 +21,14 @@ export const createInputs = () => {
       boxes.set(name, box)
       if (name !== awaited) return
       awaited = null
+      arrived = name
       box.focus()
+    },
+    /** The box that took the focus as it was drawn, given once. */
+    takeArrival: () => {
+      const name = arrived
+      arrived = null
+      return name
     },
     /** A box that is not drawn yet takes the focus when it is. */
     focus: (name: string) => {

@@ -25,7 +25,7 @@ type StepCardProps = { editor: Editor; actions: StepActions; id: string; number:
 
 const FIRST_SCREENFUL = 7
 
-/** Cards below the first screenful fill in after it is drawn, so that a long task opens as fast as a short one. */
+/** Cards below the first screenful fill in after it is drawn, so that a long task opens sooner. */
 export const StepCard = memo(function StepCard(props: StepCardProps) {
   const urgent = props.number <= FIRST_SCREENFUL || props.editor.inputs.isAwaited(stepInput(props.id, 'word'))
   const filled = useDeferredValue(true, urgent)
@@ -130,7 +130,7 @@ const useStyles = themedStyles(colors => ({
   noGrip: { width: TOUCH_TARGET },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  numbers: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space[4], maxWidth: 262, paddingRight: space[4] },
+  numbers: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space[4], maxWidth: 266, paddingRight: space[4] },
   unit: { flexDirection: 'row', alignItems: 'center', gap: space[4] },
   remarks: { paddingLeft: TOUCH_TARGET, paddingRight: space[12] },
 }))

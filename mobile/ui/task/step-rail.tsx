@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react'
 import { View } from 'react-native'
 
 import { formatDuration } from '@/domain/duration'
@@ -11,15 +12,18 @@ import { Caption, Numeral, Strong } from '../ds/typography/text'
 
 const DOT = 12
 const LINE_HEIGHT = 30
+const FIRST_SCREENFUL = 16
 
 /** A routine's steps, hung on a timeline. */
 export const StepRail = ({ steps }: Pick<Routine, 'steps'>) => {
   const styles = useStyles()
+  // The rest of a long list is drawn after the screen has appeared.
+  const drawn = useDeferredValue(steps, steps.length > FIRST_SCREENFUL ? steps.slice(0, FIRST_SCREENFUL) : steps)
   const scale = Math.min(2, useFontScale())
   const aboveDot = { height: space[8] + (LINE_HEIGHT * scale - DOT) / 2 }
   return (
     <Card role="list" aria-label="Steps" style={styles.card}>
-      {steps.map(({ word, durationSec, repeats, waitForTap }, index) => (
+      {drawn.map(({ word, durationSec, repeats, waitForTap }, index) => (
         <View key={index} role="listitem" accessible style={styles.row}>
           <View style={styles.rail}>
             <View style={[aboveDot, index > 0 && styles.line]} />
