@@ -28,7 +28,9 @@ export const wholeNumberField = ({ min, max }: Range) => {
 export const idField = z.uuid()
 
 /** Always UTC with milliseconds, so that instants compare as text. */
-export const instantField = z.iso.datetime({ offset: true }).overwrite(text => new Date(text).toISOString())
+export const instantField = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(text => new Date(text).toISOString())
 
 /** What folders, tasks and sessions have in common. `rev` changes with every save. */
 export const recordFields = { id: idField, rev: idField, updatedAt: instantField, deletedAt: instantField.nullable() }

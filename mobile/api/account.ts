@@ -1,13 +1,8 @@
-import { initTRPC } from '@trpc/server'
-
 import { accountDeletionSchema, loginSchema, registrationSchema } from '@/domain/wire-account'
 
-import type { ApiContext } from './context'
-import { router } from './procedures'
+import { procedure, router } from './procedures'
 
 // These wait on the network, so unlike the other procedures they do not hold the store.
-const { procedure } = initTRPC.context<ApiContext>().create({ allowOutsideOfServer: true })
-
 export const accountRouter = router({
   state: procedure.query(({ ctx }) => ctx.account.readState()),
   offer: procedure.query(({ ctx }) => ctx.account.readOffer()),

@@ -23,11 +23,11 @@ const trpc = initTRPC.context<ApiContext>().create({
   errorFormatter: ({ shape, error, type }) => ({ ...shape, message: messageFor(error.cause, type) }),
 })
 
-export const { router } = trpc
+export const { router, procedure } = trpc
 
 /** Holds the store for the whole call, and makes each mutation one transaction. */
 const procedureOn = (storeOf: (context: ApiContext) => Store) =>
-  trpc.procedure.use(({ ctx, type, next }) =>
+  procedure.use(({ ctx, type, next }) =>
     storeOf(ctx)[type === 'mutation' ? 'write' : 'read'](async db => {
       const result = await next({ ctx: { db } })
       if (!result.ok) throw result.error

@@ -38,8 +38,6 @@ const showsIn = (db: Db, folderId: string | null) => {
 export const listTasks = (db: Db, folderId: string | null) =>
   db.sql.select(taskSummaryColumns).from(tasks).where(showsIn(db, folderId)).orderBy(tasks.sortIndex, tasks.id)
 
-export type TaskSummary = Awaited<ReturnType<typeof listTasks>>[number]
-
 export const lastTaskIndex = async (db: Db, folderId: string | null) => {
   const [last] = await db.sql
     .select({ sortIndex: sql<number>`coalesce(max(${tasks.sortIndex}), 0)` })
@@ -75,8 +73,6 @@ export const summariseFolders = async (db: Db, nodes: FolderNode[]) => {
     }
   })
 }
-
-export type FolderSummary = Awaited<ReturnType<typeof summariseFolders>>[number]
 
 /** Null where the folder is gone. */
 export const listFolder = async (db: Db, folderId: string | null) => {

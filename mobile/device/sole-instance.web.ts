@@ -1,17 +1,17 @@
-// A reload frees the last page's lock within this time, and should not read as a second tab.
-const RELOAD_GRACE_MS = 500
-
 let held: Promise<void> | undefined
 
 /** Only one tab can open the database, so each holds a lock until it closes. */
 export const becomeSoleInstance = (onWaiting: () => void) =>
   (held ??= new Promise((resolve, reject) => {
-    const waiting = setTimeout(onWaiting, RELOAD_GRACE_MS)
+    const hold = () => {
+      resolve()
+      return new Promise(() => undefined)
+    }
     navigator.locks
-      .request('library', () => {
-        clearTimeout(waiting)
-        resolve()
-        return new Promise(() => undefined)
+      .request('library', { ifAvailable: true }, lock => {
+        if (lock) return hold()
+        onWaiting()
+        return navigator.locks.request('library', hold)
       })
       .catch(reject)
   }))

@@ -14,7 +14,9 @@ import { FolderRow, TaskRow } from './rows'
 type SearchResultsProps = { query: string; onFolder: (path: Path) => void; onTask: (task: TaskSummary) => void }
 
 export const SearchResults = ({ query, onFolder, onTask }: SearchResultsProps) => {
-  const { data: hits } = useQuery(useApi().items.search.queryOptions(query, { placeholderData: keepPreviousData }))
+  const { data: hits } = useQuery(
+    useApi().items.search.queryOptions(query, { placeholderData: keepPreviousData, gcTime: 0 })
+  )
   if (!hits) return null
   if (hits.folders.length + hits.tasks.length === 0) {
     return <EmptyState icon={SearchX} title="No matches" message="Try fewer words, or part of a word." />

@@ -16,10 +16,12 @@ export const createQueryClient = () => {
         // The data is on the device: it is there offline, and changes only when we change it.
         networkMode: 'always',
         staleTime: Infinity,
+        // `refreshScreens` drops what no screen shows.
+        gcTime: Infinity,
         retry: false,
         throwOnError: (_error, query) => query.state.data === undefined,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({
       onSuccess: () => refreshScreens(client),

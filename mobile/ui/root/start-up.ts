@@ -23,8 +23,8 @@ export const startUp = async (onWaitingForOtherTab: () => void) => {
         ? refreshScreens(queryClient)
         : queryClient.invalidateQueries(api.account.state.queryFilter()))
   )
-  await queryClient.fetchQuery(api.settings.get.queryOptions())
-  await queryClient.prefetchQuery(api.folders.list.queryOptions(null))
+  await queryClient.query(api.settings.get.queryOptions())
+  await queryClient.query(api.folders.list.queryOptions(null))
   keepSoundsForOffline()
   return { client, queryClient }
 }
