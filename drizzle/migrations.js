@@ -1,5 +1,4 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-// Metro and Jest cache this file with the SQL inlined. After rewriting a migration in place, change this file too.
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_init.sql';
