@@ -29,3 +29,8 @@ export const freeName = (base: string, taken: ReadonlySet<string>, maxLength: nu
 }
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
+
+/** Sets the user's words into one of the app's sentences, which right-to-left words would otherwise turn around. */
+export const isolated = (words: string) => (RIGHT_TO_LEFT.test(words) ? `\u200e\u2068${words}\u2069\u200e` : words)

@@ -70,6 +70,7 @@ test('a long press renames, and several rows move and are deleted together', asy
   await button(page, 'Move').click()
   await expect(button(page, 'Library, Already here')).toBeDisabled()
   await button(page, 'New').click()
+  await expect(shown(page, 'Moved 2 tasks to “New”')).toBeVisible()
   await enterFolder(page, 'New')
 
   await chooseForRow(page, 'A', 'Select')

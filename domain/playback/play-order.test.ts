@@ -40,3 +40,8 @@ test('only a finite total past 24 hours is a slip', () => {
   expect(lastsOverADay({ ...day, steps: [...day.steps, step('Om', 1)] })).toBe(true)
   expect(lastsOverADay({ ...day, loopMode: 'infinite' })).toBe(false)
 })
+
+test('right-to-left words are isolated, so the sentence keeps its order', () => {
+  const task = routine('Mixed', { steps: [step('שאיפה', 4), step('Out', 6)] })
+  expect(orderInWords(task)).toEqual(['\u200e\u2068שאיפה\u2069\u200e (0:04), then Out (0:06).'])
+})

@@ -1,7 +1,7 @@
 import { formatDuration } from '../duration'
 import { DAY_MS } from '../limits'
 import type { Routine, Step } from '../task'
-import { characterCount, withSuffix } from '../text'
+import { characterCount, isolated, withSuffix } from '../text'
 import { cycleCount, passSec, taskTotalSec } from './totals'
 
 /** The part of a routine that decides what plays when. */
@@ -12,8 +12,8 @@ const MOST_BLOCKS = 48
 
 const nameOf = ({ word }: Step) => {
   const name = word.trim().replace(/\s+/g, ' ') || 'Silence'
-  if (characterCount(name) <= NAME_LENGTH) return name
-  return withSuffix(name, '…', NAME_LENGTH).replace(/[,.;:]? \S*…$/, '…')
+  if (characterCount(name) <= NAME_LENGTH) return isolated(name)
+  return isolated(withSuffix(name, '…', NAME_LENGTH).replace(/[,.;:]? \S*…$/, '…'))
 }
 
 /** Up to `most` steps in full. Of more, the first few and how many follow. */

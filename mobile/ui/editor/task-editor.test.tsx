@@ -37,7 +37,7 @@ test('a failed save says so, keeps what was typed, and can be tried again', asyn
   await file.execute('PRAGMA query_only = OFF', [])
   await press('Save')
   await screen.findByRole('button', { name: 'Play' })
-  expect(screen.getByText('So hum')).toBeTruthy()
+  expect(await screen.findByText('So hum')).toBeTruthy()
 })
 
 test('leaving with changes asks first, and discarding stores nothing', async () => {

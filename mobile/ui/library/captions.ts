@@ -1,6 +1,6 @@
 import { groupBy } from '@/domain/collections'
 import { formatDuration } from '@/domain/duration'
-import { counted } from '@/domain/text'
+import { counted, isolated } from '@/domain/text'
 import type { ApiOutputs } from '@/mobile/api/router'
 
 export type Listing = NonNullable<ApiOutputs['folders']['list']>
@@ -26,9 +26,9 @@ export const folderCaption = ({ folderCount, taskCount, totalSec }: FolderSummar
     taskCount > 0 && formatDuration(totalSec)
   ) || 'Empty'
 
-export const pathCaption = (path: Path) => ['Library', ...path.map(folder => folder.name)].join(' › ')
+export const pathCaption = (path: Path) => ['Library', ...path.map(folder => isolated(folder.name))].join(' › ')
 
-export const quoted = (name: string) => `“${name}”`
+export const quoted = (name: string) => `“${isolated(name)}”`
 
 /** "a", "a and b", "a, b and c". */
 export const listed = (parts: string[]) =>

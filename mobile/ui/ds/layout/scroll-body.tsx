@@ -17,6 +17,8 @@ export const ScrollBody = ({ children }: { children: ReactNode }) => {
   return (
     <KeyboardAwareScrollView
       ref={scroll}
+      // Keys can then scroll a body that holds no control.
+      tabIndex={0}
       bottomOffset={footerHeight + space[32]}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
