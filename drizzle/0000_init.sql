@@ -67,6 +67,7 @@ CREATE TABLE `tasks` (
 );
 --> statement-breakpoint
 CREATE INDEX `tasks_in_folder` ON `tasks` (`folder_id`,`sort_index`,`id`,`total_sec`) WHERE "tasks"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX `tasks_search` ON `tasks` (`search_text`) WHERE "tasks"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX `tasks_deleted` ON `tasks` (`deleted_at`) WHERE "tasks"."deleted_at" is not null;--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,

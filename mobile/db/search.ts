@@ -1,4 +1,4 @@
-import { and, desc, sql, type SQL } from 'drizzle-orm'
+import { and, not, sql, type SQL } from 'drizzle-orm'
 
 import { pathTo } from '@/domain/folder-tree'
 import { foldForSearch, holdsAll, searchTerms } from '@/domain/search'
@@ -8,7 +8,7 @@ import { isLiveTask, summariseFolders, taskSummaryColumns } from './listing'
 import type { Db } from './store'
 import { tasks } from './tables/library'
 
-const MAX_HITS = 200
+const MAX_HITS = 100
 // As many words as the longest phrase can hold. SQLite refuses an expression with 1,000.
 const MAX_TERMS = 100
 
@@ -24,13 +24,16 @@ export const searchLibrary = async (db: Db, query: string) => {
   const folders = await summariseFolders(db, nodes.slice(0, MAX_HITS))
 
   const holdsTerms = (text: SQL) => sql`(${and(...terms.map(term => sql`instr(${text}, ${term}) > 0`))})`
-  const hits = await db.sql
-    .select({ ...taskSummaryColumns, folderId: tasks.folderId, inTitle: holdsTerms(foldedTitle).mapWith(Boolean) })
-    .from(tasks)
-    // The plus keeps SQLite off the folder index, through which it would visit every row at random.
-    .where(and(sql`+${isLiveTask}`, holdsTerms(sql`${tasks.searchText}`)))
-    .orderBy(desc(holdsTerms(foldedTitle)), foldedTitle, tasks.id)
-    .limit(MAX_HITS + 1)
+  // The search index is narrow and in title order, so nothing is sorted and only the hits' rows are read.
+  const find = (condition: SQL, limit: number) =>
+    db.sql
+      .select({ ...taskSummaryColumns, folderId: tasks.folderId, inTitle: holdsTerms(foldedTitle).mapWith(Boolean) })
+      .from(tasks)
+      .where(and(isLiveTask, holdsTerms(sql`${tasks.searchText}`), condition))
+      .orderBy(tasks.searchText)
+      .limit(limit)
+  const byTitle = await find(holdsTerms(foldedTitle), MAX_HITS + 1)
+  const hits = [...byTitle, ...(await find(not(holdsTerms(foldedTitle)), MAX_HITS + 1 - byTitle.length))]
 
   return {
     folders: folders.map(folder => ({ ...folder, path: pathTo(tree, folder.id).slice(0, -1) })),

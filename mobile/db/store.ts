@@ -34,6 +34,8 @@ export const openStore = async (connection: SqlConnection, now: () => number): P
     { casing: 'snake_case' }
   )
   try {
+    // Up to 32 MB, which holds a library of 10,000 tasks. The default 2 MB has it read the same pages again and again.
+    await connection.execute('pragma cache_size = -32768', [])
     // Drizzle's Expo migrator is the one that reads bundled files, and it works through any driver.
     await migrate(sql as unknown as ExpoSQLiteDatabase, migrations)
   } catch (error) {

@@ -51,6 +51,7 @@ export const tasks = sqliteTable(
     index('tasks_in_folder')
       .on(table.folderId, table.sortIndex, table.id, table.totalSec)
       .where(isNull(table.deletedAt)),
+    index('tasks_search').on(table.searchText).where(isNull(table.deletedAt)),
     index('tasks_deleted').on(table.deletedAt).where(isNotNull(table.deletedAt)),
   ]
 )
