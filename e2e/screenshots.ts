@@ -2,6 +2,7 @@
 import { withSite } from '@/bench/support/site'
 
 import { button, openApp, row } from './support/app'
+import { listen } from './support/heard'
 import { enterFolder } from './support/library'
 import { importModules } from './support/modules'
 
@@ -11,6 +12,7 @@ await withSite(async newPage => {
     await page.waitForTimeout(settleMs)
     await page.screenshot({ path: `docs/assets/${name}.png` })
   }
+  await listen(page)
   await openApp(page)
   await importModules(page, ['Breathwork'])
   await page.reload()

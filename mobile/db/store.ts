@@ -34,6 +34,8 @@ export const openStore = async (connection: SqlConnection, now: () => number): P
     { casing: 'snake_case' }
   )
   try {
+    // Each page is one read, and in a browser a read costs far more than its bytes. This applies to a new file only.
+    await connection.execute('pragma page_size = 32768', [])
     // Up to 32 MB, which holds a library of 10,000 tasks. The default 2 MB has it read the same pages again and again.
     await connection.execute('pragma cache_size = -32768', [])
     // Drizzle's Expo migrator is the one that reads bundled files, and it works through any driver.
